@@ -1,0 +1,31 @@
+import type { Invoice } from '../../api/schema';
+import type { EntityDefinition } from '../EntityDefinition';
+
+export const invoiceEntity: EntityDefinition<Invoice> = {
+  columns: {
+    id: 'text',
+    patientId: 'text',
+    visitIds: 'json',
+    careDate: 'text',
+    number: 'number',
+    revision: 'number',
+    status: 'text',
+    mode: 'text',
+    tariffVersion: 'text',
+    lines: 'json',
+    totalCents: 'number',
+    fundShareCents: 'number',
+    complementaryShareCents: 'number',
+    patientShareCents: 'number',
+    billedPayers: 'json',
+    patient: 'json',
+    prescriptions: 'json',
+    createdAt: 'text',
+    queuedAt: 'text',
+    paperSheetSentOn: 'text',
+    rejections: 'json',
+    events: 'json',
+    paidCents: 'number',
+    paidOn: 'text',
+  },
+};

@@ -1,0 +1,14 @@
+import type { Payment } from '../../api/schema';
+import type { EntityDefinition } from '../EntityDefinition';
+
+export const paymentEntity: EntityDefinition<Payment> = {
+  columns: {
+    id: 'text',
+    invoiceId: 'text',
+    remittanceId: 'text',
+    payer: 'text',
+    method: 'text',
+    amountCents: 'number',
+    paidOn: 'text',
+  },
+};

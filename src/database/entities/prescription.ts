@@ -1,0 +1,35 @@
+import type { Prescription } from '../../api/schema';
+import { addLocalDays } from '../../domain/dates';
+import type { EntityDefinition } from '../EntityDefinition';
+
+export const prescriptionEntity: EntityDefinition<
+  Prescription,
+  { endOn: string }
+> = {
+  columns: {
+    id: 'text',
+    patientId: 'text',
+    prescriberId: 'text',
+    prescriberName: 'text',
+    issuedOn: 'text',
+    startOn: 'text',
+    durationDays: 'number',
+    status: 'text',
+    endedOn: 'text',
+    exemption: 'text',
+    requiresNightCare: 'boolean',
+    requiresDailyCare: 'boolean',
+    careLocation: 'text',
+    acts: 'json',
+    treatments: 'json',
+    suspensions: 'json',
+    photoIds: 'json',
+    createdAt: 'text',
+  },
+  // endOn is exclusive: the first day without care.
+  deriveColumns: prescription => ({
+    endOn:
+      prescription.endedOn ??
+      addLocalDays(prescription.startOn, prescription.durationDays),
+  }),
+};

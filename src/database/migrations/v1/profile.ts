@@ -1,0 +1,13 @@
+export const profileStatements: string[] = [
+  `create table profile (
+    id text primary key,
+    firstName text not null,
+    lastName text not null,
+    professionalId text not null,
+    billingId text not null,
+    rpps text,
+    postcode text not null,
+    zone text not null,
+    coordinates text
+  ) strict`,
+];

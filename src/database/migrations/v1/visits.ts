@@ -1,0 +1,25 @@
+export const visitsStatements: string[] = [
+  `create table visit (
+    id text primary key,
+    patientId text not null,
+    slotAt text,
+    plannedAt text not null,
+    status text not null,
+    plannedActs text not null,
+    performedActs text not null,
+    givenTreatments text not null,
+    performedAt text,
+    careLocation text not null,
+    travel text,
+    isUrgent integer not null,
+    isPinned integer not null,
+    note text,
+    skipReason text,
+    validatedAt text,
+    invoiceId text
+  ) strict`,
+  'create index visit_plannedAt on visit (plannedAt)',
+  'create index visit_performedAt on visit (performedAt)',
+  'create index visit_patientId on visit (patientId, plannedAt)',
+  'create index visit_status on visit (status, plannedAt)',
+];

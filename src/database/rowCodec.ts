@@ -1,0 +1,68 @@
+import type { EntityName } from '../api/schema';
+import type { SqlRow, SqlValue } from '../services/DatabaseStorage';
+import { entities } from './entities';
+import type { ColumnType } from './EntityDefinition';
+import type { RecordOf, RowOf } from './schema';
+
+type Fields = Record<string, unknown>;
+
+interface UntypedDefinition {
+  columns: Record<string, ColumnType>;
+  deriveColumns?(record: Fields): SqlRow;
+}
+
+const definitions: Record<EntityName, UntypedDefinition> = entities;
+
+function encodeValue(value: unknown, columnType: ColumnType): SqlValue {
+  if (value === null || value === undefined) {
+    return null;
+  }
+  if (columnType === 'json') {
+    return JSON.stringify(value);
+  }
+  return columnType === 'boolean' ? Number(value) : (value as SqlValue);
+}
+
+function decodeValue(value: SqlValue, columnType: ColumnType): unknown {
+  if (value === null) {
+    return null;
+  }
+  if (columnType === 'json') {
+    return JSON.parse(String(value));
+  }
+  return columnType === 'boolean' ? value === 1 : value;
+}
+
+export function encodeRecord<Entity extends EntityName>(
+  entity: Entity,
+  record: RecordOf<Entity>,
+): SqlRow {
+  const definition = definitions[entity];
+  const fields: Fields = record;
+  const row: SqlRow = { ...definition.deriveColumns?.(fields) };
+  for (const [column, columnType] of Object.entries(definition.columns)) {
+    row[column] = encodeValue(fields[column], columnType);
+  }
+  return row;
+}
+
+/** Ignores the columns of row that are not fields of the entity, such as joined ones. */
+export function decodeRow<Entity extends EntityName>(
+  entity: Entity,
+  row: RowOf<Entity>,
+): RecordOf<Entity> {
+  const fields: Fields = {};
+  for (const [column, columnType] of Object.entries(
+    definitions[entity].columns,
+  )) {
+    fields[column] = decodeValue((row as SqlRow)[column] ?? null, columnType);
+  }
+  return fields as RecordOf<Entity>;
+}
+
+export function decodeRows<Entity extends EntityName>(
+  entity: Entity,
+  rows: RowOf<Entity>[],
+): RecordOf<Entity>[] {
+  return rows.map(row => decodeRow(entity, row));
+}

@@ -1,0 +1,14 @@
+import type { AxiosInstance } from 'axios';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import type { Services } from '../services/Services';
+import type { AuthStore } from '../store/authStore';
+
+export interface SyncContext {
+  services: Services;
+  database: LocalDatabase;
+  api: AxiosInstance;
+  authStore: AuthStore;
+}
+
+/** One exchange with the server in a sync cycle. A step that rejects is retried with backoff. */
+export type SyncStep = (context: SyncContext) => Promise<void>;
