@@ -1,0 +1,82 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getTintRole } from '../theme/colors';
+import type { Tone } from '../theme/colors';
+import { radii, spacing } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
+import type { LabeledAction } from './Button';
+import { Icon } from './Icon';
+import type { Glyph } from './Icon';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const GLYPHS: Record<Tone, Glyph> = {
+  primary: Info,
+  info: Info,
+  success: CircleCheck,
+  advisory: TriangleAlert,
+  blocking: OctagonAlert,
+};
+
+interface NoticeProps {
+  tone: Tone;
+  title?: string;
+  message: string;
+  glyph?: Glyph;
+  action?: LabeledAction;
+}
+
+export function Notice({
+  tone,
+  title,
+  message,
+  glyph = GLYPHS[tone],
+  action,
+}: NoticeProps): ReactElement {
+  const backgroundColor = useColors()[getTintRole(tone)];
+  return (
+    <Row
+      align="flex-start"
+      aria-live="polite"
+      style={[styles.notice, action && styles.withAction, { backgroundColor }]}
+    >
+      <Icon glyph={glyph} color={tone} />
+      <Column gap="none" fill>
+        {title !== undefined && (
+          <Typography variant="bodyStrong" color={tone}>
+            {title}
+          </Typography>
+        )}
+        <Typography
+          variant="label"
+          color={tone}
+          role={tone === 'blocking' ? 'alert' : undefined}
+        >
+          {message}
+        </Typography>
+        {action && (
+          <Touchable onPress={action.onPress}>
+            <Typography
+              variant="bodyStrong"
+              color={tone}
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </Typography>
+          </Touchable>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.medium, borderRadius: radii.field },
+  withAction: { paddingBottom: 0 },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import type { ToastConfig } from 'react-native-toast-message';
+import type { Tone } from '../theme/colors';
+import { radii, shadows, sizes, spacing } from '../theme/metrics';
+import { Notice } from './Notice';
+
+function renderToast(
+  tone: Tone,
+  message: string | undefined,
+  isVisible: boolean,
+): ReactElement {
+  return (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      {message !== undefined && <Notice tone={tone} message={message} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) => renderToast('success', text1, isVisible),
+  error: ({ text1, isVisible }) => renderToast('blocking', text1, isVisible),
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.small} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '90%',
+    maxWidth: sizes.maxContentWidth,
+    borderRadius: radii.field,
+    boxShadow: shadows.raised,
+  },
+});

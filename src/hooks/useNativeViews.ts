@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import type { NativeViews } from '../services/Services';
+
+export const NativeViewsContext = createContext<NativeViews | null>(null);
+
+export function useNativeViews(): NativeViews {
+  const nativeViews = useContext(NativeViewsContext);
+  if (nativeViews === null) {
+    throw new Error('useNativeViews was called outside NativeViewsContext');
+  }
+  return nativeViews;
+}

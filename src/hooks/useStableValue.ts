@@ -1,0 +1,12 @@
+import { dequal } from 'dequal';
+import { useState } from 'react';
+
+/** Returns the same reference for as long as value stays deeply equal. */
+export function useStableValue<Value>(value: Value): Value {
+  const [stableValue, setStableValue] = useState(value);
+  if (dequal(stableValue, value)) {
+    return stableValue;
+  }
+  setStableValue(value);
+  return value;
+}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../types';
+
+export type AuthRoutes = {
+  Welcome: undefined;
+};
+
+export const authScreens: Partial<ScreenMap<AuthRoutes>> = {};

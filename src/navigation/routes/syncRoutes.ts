@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../types';
+
+export type SyncRoutes = {
+  SyncStatus: undefined;
+};
+
+export const syncScreens: Partial<ScreenMap<SyncRoutes>> = {};

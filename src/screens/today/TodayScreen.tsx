@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <ScreenHeader title={t('tabs.Today')} leading={null} />;
+}
