@@ -1,0 +1,19 @@
+import type { Profile } from '../../src/api/schema';
+
+export function buildProfile(
+  nurseId: string,
+  overrides: Partial<Profile> = {},
+): Profile {
+  return {
+    id: nurseId,
+    firstName: 'Camille',
+    lastName: 'Roussel',
+    professionalId: '696012345',
+    billingId: '696012345',
+    rpps: null,
+    postcode: '69400',
+    zone: 'plain',
+    coordinates: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,18 @@
+import { spawnSync } from 'node:child_process';
+import { checkPrerequisites } from './stack/checkPrerequisites';
+import { runCommand } from './stack/runCommand';
+import { DATABASE_URL, PROJECT_DIRECTORY, REDIS_URL } from './stack/settings';
+
+runCommand(async () => {
+  await checkPrerequisites();
+  const { status } = spawnSync(
+    'go',
+    ['-C', 'server', 'test', '-race', './...', ...process.argv.slice(2)],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, DATABASE_URL, REDIS_URL },
+      stdio: 'inherit',
+    },
+  );
+  process.exitCode = status ?? 1;
+});
