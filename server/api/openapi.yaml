@@ -1078,9 +1078,10 @@ components:
         - fundShareCents
         - complementaryShareCents
         - patientShareCents
-        - billedPayers
+        - billsRemainderToPatient
         - patient
         - prescriptions
+        - previousRevision
         - createdAt
         - queuedAt
         - paperSheetSentOn
@@ -1144,12 +1145,9 @@ components:
           type: integer
           minimum: 0
           maximum: 100000000
-        billedPayers:
-          type: array
-          maxItems: 2
-          items:
-            $ref: '#/components/schemas/Payer'
-          description: The payers that this revision bills through the gateway.
+        billsRemainderToPatient:
+          type: boolean
+          description: The nurse passed a rejected complementary share to the patient.
         patient:
           $ref: '#/components/schemas/InvoicePatient'
         prescriptions:
@@ -1157,6 +1155,11 @@ components:
           maxItems: 20
           items:
             $ref: '#/components/schemas/InvoicePrescription'
+        previousRevision:
+          allOf:
+            - $ref: '#/components/schemas/BilledIdentity'
+          nullable: true
+          description: Null in revision 1.
         createdAt:
           type: string
           format: date-time
@@ -1185,11 +1188,13 @@ components:
           minimum: -100000000
           maximum: 100000000
           readOnly: true
+          description: Received from the fund and the insurer.
         paidOn:
           type: string
           format: date
           nullable: true
           readOnly: true
+          description: Date of their latest transfer.
     Remittance:
       description: One bank transfer from a payer. The phone writes only reconciledOn.
       type: object
@@ -1233,6 +1238,7 @@ components:
       required:
         - id
         - invoiceId
+        - invoiceNumber
         - remittanceId
         - payer
         - method
@@ -1247,6 +1253,12 @@ components:
           format: uuid
           nullable: true
           description: Null when the money matches no invoice.
+        invoiceNumber:
+          type: integer
+          minimum: 1
+          maximum: 100000000
+          nullable: true
+          description: The number that the remittance quotes.
         remittanceId:
           type: string
           format: uuid
@@ -1289,6 +1301,21 @@ components:
         - transfer
         - cash
         - cheque
+    BilledIdentity:
+      description: The identifying data that a revision was sent with.
+      type: object
+      additionalProperties: false
+      required:
+        - patient
+        - prescriptions
+      properties:
+        patient:
+          $ref: '#/components/schemas/InvoicePatient'
+        prescriptions:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/InvoicePrescription'
     InvoiceRejection:
       description: A payer's rejection that no later revision has answered.
       type: object
@@ -1314,20 +1341,29 @@ components:
           maxLength: 500
           nullable: true
     InvoiceEvent:
+      description: An entry of the log from which status, rejections, paidCents and paidOn are computed. A queued event holds what one revision bills one payer; 0 withdraws that payer's share.
       type: object
       additionalProperties: false
       required:
+        - id
         - type
         - revision
         - occurredAt
         - payer
         - rejectCode
+        - rejectText
         - amountCents
         - paidOn
       properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 120
+          description: Unique within the invoice.
         type:
           type: string
           enum:
+            - queued
             - sent
             - acknowledged
             - rejected
@@ -1346,6 +1382,10 @@ components:
         rejectCode:
           type: string
           maxLength: 40
+          nullable: true
+        rejectText:
+          type: string
+          maxLength: 500
           nullable: true
         amountCents:
           type: integer

@@ -15,9 +15,10 @@ CREATE TABLE invoices (
     fund_share_cents integer NOT NULL,
     complementary_share_cents integer NOT NULL,
     patient_share_cents integer NOT NULL,
-    billed_payers jsonb NOT NULL,
+    bills_remainder_to_patient boolean NOT NULL,
     patient jsonb NOT NULL,
     prescriptions jsonb NOT NULL,
+    previous_revision jsonb,
     created_at timestamptz NOT NULL,
     queued_at timestamptz,
     paper_sheet_sent_on date,
@@ -29,6 +30,7 @@ CREATE TABLE invoices (
     PRIMARY KEY (nurse_id, id)
 );
 CREATE INDEX invoices_version ON invoices (nurse_id, version);
+CREATE UNIQUE INDEX invoices_number ON invoices (nurse_id, number) WHERE number IS NOT NULL;
 
 CREATE TABLE remittances (
     nurse_id uuid NOT NULL REFERENCES nurses (id),
@@ -47,6 +49,7 @@ CREATE TABLE payments (
     nurse_id uuid NOT NULL REFERENCES nurses (id),
     id uuid NOT NULL,
     invoice_id uuid,
+    invoice_number integer,
     remittance_id uuid,
     payer text NOT NULL,
     method text NOT NULL,

@@ -19,9 +19,10 @@ components:
           fundShareCents,
           complementaryShareCents,
           patientShareCents,
-          billedPayers,
+          billsRemainderToPatient,
           patient,
           prescriptions,
+          previousRevision,
           createdAt,
           queuedAt,
           paperSheetSentOn,
@@ -45,17 +46,17 @@ components:
         fundShareCents: { type: integer, minimum: 0, maximum: 100000000 }
         complementaryShareCents: { type: integer, minimum: 0, maximum: 100000000 }
         patientShareCents: { type: integer, minimum: 0, maximum: 100000000 }
-        billedPayers:
-          { type: array, maxItems: 2, items: { $ref: '#/components/schemas/Payer' }, description: 'The payers that this revision bills through the gateway.' }
+        billsRemainderToPatient: { type: boolean, description: 'The nurse passed a rejected complementary share to the patient.' }
         patient: { $ref: '#/components/schemas/InvoicePatient' }
         prescriptions: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/InvoicePrescription' } }
+        previousRevision: { allOf: [{ $ref: '#/components/schemas/BilledIdentity' }], nullable: true, description: 'Null in revision 1.' }
         createdAt: { type: string, format: date-time }
         queuedAt: { type: string, format: date-time, nullable: true }
         paperSheetSentOn: { type: string, format: date, nullable: true }
         rejections: { type: array, maxItems: 2, items: { $ref: '#/components/schemas/InvoiceRejection' }, readOnly: true }
         events: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/InvoiceEvent' }, readOnly: true }
-        paidCents: { type: integer, minimum: -100000000, maximum: 100000000, readOnly: true }
-        paidOn: { type: string, format: date, nullable: true, readOnly: true }
+        paidCents: { type: integer, minimum: -100000000, maximum: 100000000, readOnly: true, description: 'Received from the fund and the insurer.' }
+        paidOn: { type: string, format: date, nullable: true, readOnly: true, description: 'Date of their latest transfer.' }
     Remittance:
       description: One bank transfer from a payer. The phone writes only reconciledOn.
       type: object
@@ -72,10 +73,11 @@ components:
       description: Money received for one invoice. The phone writes only a patient's payments.
       type: object
       additionalProperties: false
-      required: [id, invoiceId, remittanceId, payer, method, amountCents, paidOn]
+      required: [id, invoiceId, invoiceNumber, remittanceId, payer, method, amountCents, paidOn]
       properties:
         id: { type: string, format: uuid }
         invoiceId: { type: string, format: uuid, nullable: true, description: 'Null when the money matches no invoice.' }
+        invoiceNumber: { type: integer, minimum: 1, maximum: 100000000, nullable: true, description: 'The number that the remittance quotes.' }
         remittanceId: { type: string, format: uuid, nullable: true }
         payer: { $ref: '#/components/schemas/Payer' }
         method: { $ref: '#/components/schemas/PaymentMethod' }
@@ -85,6 +87,14 @@ components:
     InvoiceMode: { type: string, enum: [card, degraded] }
     Payer: { type: string, enum: [fund, complementary, patient] }
     PaymentMethod: { type: string, enum: [transfer, cash, cheque] }
+    BilledIdentity:
+      description: The identifying data that a revision was sent with.
+      type: object
+      additionalProperties: false
+      required: [patient, prescriptions]
+      properties:
+        patient: { $ref: '#/components/schemas/InvoicePatient' }
+        prescriptions: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/InvoicePrescription' } }
     InvoiceRejection:
       description: A payer's rejection that no later revision has answered.
       type: object
@@ -96,14 +106,19 @@ components:
         rejectCode: { type: string, minLength: 1, maxLength: 40 }
         rejectText: { type: string, maxLength: 500, nullable: true }
     InvoiceEvent:
+      description: >-
+        An entry of the log from which status, rejections, paidCents and paidOn are computed.
+        A queued event holds what one revision bills one payer; 0 withdraws that payer's share.
       type: object
       additionalProperties: false
-      required: [type, revision, occurredAt, payer, rejectCode, amountCents, paidOn]
+      required: [id, type, revision, occurredAt, payer, rejectCode, rejectText, amountCents, paidOn]
       properties:
-        type: { type: string, enum: [sent, acknowledged, rejected, paid] }
+        id: { type: string, minLength: 1, maxLength: 120, description: 'Unique within the invoice.' }
+        type: { type: string, enum: [queued, sent, acknowledged, rejected, paid] }
         revision: { type: integer, minimum: 1, maximum: 1000 }
         occurredAt: { type: string, format: date-time }
         payer: { allOf: [{ $ref: '#/components/schemas/Payer' }], nullable: true }
         rejectCode: { type: string, maxLength: 40, nullable: true }
+        rejectText: { type: string, maxLength: 500, nullable: true }
         amountCents: { type: integer, minimum: -100000000, maximum: 100000000, nullable: true }
         paidOn: { type: string, format: date, nullable: true }

@@ -5,6 +5,7 @@ export const paymentEntity: EntityDefinition<Payment> = {
   columns: {
     id: 'text',
     invoiceId: 'text',
+    invoiceNumber: 'number',
     remittanceId: 'text',
     payer: 'text',
     method: 'text',
