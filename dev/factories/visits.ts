@@ -1,0 +1,42 @@
+import type { Reminder, Visit } from '../../src/api/schema';
+import { createId } from '../../src/domain/identifiers/recordIds';
+
+export function buildVisit(
+  patientId: string,
+  overrides: Partial<Visit> = {},
+): Visit {
+  return {
+    id: createId(),
+    patientId,
+    slotAt: null,
+    plannedAt: '2027-01-08T09:00',
+    status: 'planned',
+    plannedActs: [{ actCode: 'sc_injection', prescriptionId: null }],
+    performedActs: [],
+    givenTreatments: [],
+    performedAt: null,
+    careLocation: 'home',
+    travel: null,
+    isUrgent: false,
+    isPinned: false,
+    note: null,
+    skipReason: null,
+    validatedAt: null,
+    invoiceId: null,
+    ...overrides,
+  };
+}
+
+export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
+  return {
+    id: createId(),
+    patientId: null,
+    kind: 'manual',
+    subjectId: null,
+    text: 'Commander des compresses',
+    dueAt: '2027-01-08T12:00',
+    auto: false,
+    done: false,
+    ...overrides,
+  };
+}

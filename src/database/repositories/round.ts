@@ -1,0 +1,175 @@
+import { sql } from 'kysely';
+import type {
+  Invoice,
+  InvoiceStatus,
+  Patient,
+  Prescription,
+  Treatment,
+  Visit,
+} from '../../api/schema';
+import {
+  addLocalDays,
+  countMinutesBetween,
+  getDatePart,
+} from '../../domain/dates';
+import type { LocalDate } from '../../domain/dates';
+import { listDueTreatments } from '../../domain/visits/listDueTreatments';
+import { getVisitTime } from '../../domain/visits/visitState';
+import { findRecord, getRecord, listRecordsByIds } from '../readRecords';
+import { decodeRows } from '../rowCodec';
+import type { Reader } from '../schema';
+
+/** A visit with what Today and Visit show about it. */
+export interface RoundEntry {
+  visit: Visit;
+  patient: Patient;
+  dueTreatments: Treatment[];
+  /** Null when the visit has no invoice on this phone. */
+  invoiceStatus: InvoiceStatus | null;
+  /** The visit's part of its invoice. */
+  amountCents: number;
+}
+
+/** Returns the visits planned on date, in time order, optionally for one patient. */
+export async function listVisitsPlannedOn(
+  reader: Reader,
+  date: LocalDate,
+  patientId?: string,
+): Promise<Visit[]> {
+  let query = reader
+    .selectFrom('visit')
+    .selectAll()
+    .where('plannedAt', '>=', date)
+    .where('plannedAt', '<', addLocalDays(date, 1))
+    .orderBy('plannedAt');
+  if (patientId !== undefined) {
+    query = query.where('patientId', '=', patientId);
+  }
+  return decodeRows('visit', await query.execute());
+}
+
+async function listVisitsPerformedOn(
+  reader: Reader,
+  date: LocalDate,
+): Promise<Visit[]> {
+  const rows = await reader
+    .selectFrom('visit')
+    .selectAll()
+    .where('performedAt', '>=', date)
+    .where('performedAt', '<', addLocalDays(date, 1))
+    .execute();
+  return decodeRows('visit', rows);
+}
+
+/** A treatment has its own end date, which may be after that of the prescribed care. */
+async function listPrescriptionsWithTreatments(
+  reader: Reader,
+  patientIds: string[],
+  date: LocalDate,
+): Promise<Prescription[]> {
+  const rows = await reader
+    .selectFrom('prescription')
+    .selectAll()
+    .where('patientId', 'in', patientIds)
+    .where(
+      sql<boolean>`exists (select 1 from json_each(treatments) where json_extract(value, '$.endOn') >= ${date})`,
+    )
+    .execute();
+  return decodeRows('prescription', rows);
+}
+
+function sumVisitLines(invoice: Invoice | null, visitId: string): number {
+  return (invoice?.lines ?? [])
+    .filter(line => line.visitId === visitId)
+    .reduce((sum, line) => sum + line.amountCents, 0);
+}
+
+function createEntry(
+  visit: Visit,
+  patient: Patient,
+  invoice: Invoice | null,
+  day: { visits: Visit[]; prescriptions: Prescription[] },
+): RoundEntry {
+  const isOfPatient = (record: { patientId: string }): boolean =>
+    record.patientId === patient.id;
+  return {
+    visit,
+    patient,
+    dueTreatments: listDueTreatments(
+      visit,
+      day.visits.filter(isOfPatient),
+      day.prescriptions.filter(isOfPatient),
+    ),
+    invoiceStatus: invoice?.status ?? null,
+    amountCents: sumVisitLines(invoice, visit.id),
+  };
+}
+
+function compareByTime(first: Visit, second: Visit): number {
+  return (
+    countMinutesBetween(getVisitTime(second), getVisitTime(first)) ||
+    first.id.localeCompare(second.id)
+  );
+}
+
+/**
+ * Returns the visits of date in time order. It omits a visit whose patient has not been
+ * pulled yet, and the unbilled visits of a deleted patient.
+ */
+export async function listRound(
+  reader: Reader,
+  date: LocalDate,
+): Promise<RoundEntry[]> {
+  const plannedVisits = await listVisitsPlannedOn(reader, date);
+  const performedVisits = await listVisitsPerformedOn(reader, date);
+  const visitsById = new Map(
+    [...plannedVisits, ...performedVisits].map(visit => [visit.id, visit]),
+  );
+  const visits = [...visitsById.values()]
+    .filter(visit => getDatePart(getVisitTime(visit)) === date)
+    .sort(compareByTime);
+
+  const patientIds = [...new Set(visits.map(visit => visit.patientId))];
+  const invoiceIds = visits.flatMap(visit => visit.invoiceId ?? []);
+  const patients = await listRecordsByIds(reader, 'patient', patientIds);
+  const invoices = await listRecordsByIds(reader, 'invoice', invoiceIds);
+  const day = {
+    visits: plannedVisits,
+    prescriptions: await listPrescriptionsWithTreatments(
+      reader,
+      patientIds,
+      date,
+    ),
+  };
+
+  return visits.flatMap(visit => {
+    const patient = patients.find(({ id }) => id === visit.patientId);
+    const invoice = invoices.find(({ id }) => id === visit.invoiceId) ?? null;
+    return patient &&
+      (patient.deletedAt === null || visit.status === 'validated')
+      ? createEntry(visit, patient, invoice, day)
+      : [];
+  });
+}
+
+export async function getRoundEntry(
+  reader: Reader,
+  visitId: string,
+): Promise<RoundEntry> {
+  const visit = await getRecord(reader, 'visit', visitId);
+  const { patientId, invoiceId } = visit;
+  const date = getDatePart(visit.plannedAt);
+  return createEntry(
+    visit,
+    await getRecord(reader, 'patient', patientId),
+    invoiceId === null ? null : await findRecord(reader, 'invoice', invoiceId),
+    {
+      visits: await listVisitsPlannedOn(reader, date, patientId),
+      prescriptions: await listPrescriptionsWithTreatments(
+        reader,
+        [patientId],
+        date,
+      ),
+    },
+  );
+}
