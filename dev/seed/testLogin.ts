@@ -1,0 +1,4 @@
+export const TEST_LOGIN = {
+  email: 'camille@chevet.example',
+  password: 'tournee-du-matin',
+};
