@@ -1,5 +1,5 @@
 import type { Prescription } from '../../api/schema';
-import { addLocalDays } from '../../domain/dates';
+import { getEndOn } from '../../domain/scheduling/carePeriod';
 import type { EntityDefinition } from '../EntityDefinition';
 
 export const prescriptionEntity: EntityDefinition<
@@ -27,9 +27,5 @@ export const prescriptionEntity: EntityDefinition<
     createdAt: 'text',
   },
   // endOn is exclusive: the first day without care.
-  deriveColumns: prescription => ({
-    endOn:
-      prescription.endedOn ??
-      addLocalDays(prescription.startOn, prescription.durationDays),
-  }),
+  deriveColumns: prescription => ({ endOn: getEndOn(prescription) }),
 };

@@ -29,7 +29,7 @@ export const patientsStatements: string[] = [
     deletedAt text,
     searchText text not null
   ) strict`,
-  'create index patient_searchText on patient (searchText)',
-  'create index patient_ssn on patient (ssn)',
+  'create index patient_searchText on patient (searchText, deletedAt, ssn)',
+  'create index patient_ssn on patient (ssn, birthDate)',
   'create index patient_householdId on patient (householdId)',
 ];

@@ -1,1 +1,7 @@
-export const photosStatements: string[] = [];
+export const photosStatements: string[] = [
+  `create table photoUpload (
+    photoId text primary key,
+    prescriptionId text not null,
+    refusalStatus integer
+  ) strict`,
+];

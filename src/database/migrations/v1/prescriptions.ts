@@ -22,4 +22,10 @@ export const prescriptionsStatements: string[] = [
   ) strict`,
   'create index prescription_patientId on prescription (patientId, endOn)',
   'create index prescription_endOn on prescription (endOn)',
+  'create index prescription_createdAt on prescription (createdAt)',
+  `create table pendingPlan (
+    patientId text not null,
+    fromDate text not null,
+    primary key (patientId, fromDate)
+  ) strict`,
 ];

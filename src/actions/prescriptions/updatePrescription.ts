@@ -1,0 +1,28 @@
+import type { Prescription } from '../../api/schema';
+import { getRecord } from '../../database/readRecords';
+import { updateRecord } from '../../database/writeRecords';
+import type { ActionContext } from '../Action';
+import { queuePhotoChanges } from './queuePhotoChanges';
+import { replanVisits } from './replanVisits';
+
+/** Stores changes and replans the visits that are still planned. */
+export async function updatePrescription(
+  context: ActionContext,
+  prescriptionId: string,
+  changes: Partial<Prescription>,
+): Promise<void> {
+  const { transaction } = context;
+  const previous = await getRecord(transaction, 'prescription', prescriptionId);
+  const { patientId, startOn, photoIds } = await updateRecord(
+    transaction,
+    'prescription',
+    prescriptionId,
+    changes,
+  );
+  await queuePhotoChanges(context, prescriptionId, {
+    previousIds: previous.photoIds,
+    currentIds: photoIds,
+  });
+  const fromDate = startOn < previous.startOn ? startOn : previous.startOn;
+  await replanVisits(context, patientId, fromDate);
+}
