@@ -1,3 +1,4 @@
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { ScreenMap } from '../types';
 
 export type SupportRoutes = {
@@ -7,4 +8,6 @@ export type SupportRoutes = {
   Settings: undefined;
 };
 
-export const supportScreens: Partial<ScreenMap<SupportRoutes>> = {};
+export const supportScreens: Partial<ScreenMap<SupportRoutes>> = {
+  Settings: SettingsScreen,
+};

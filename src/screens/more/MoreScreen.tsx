@@ -1,8 +1,54 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Compass from 'lucide-react-native/icons/compass';
+import Headset from 'lucide-react-native/icons/headset';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { MenuSection } from '../../components/MenuSection';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { NurseIdentity } from '../../components/settings/NurseIdentity';
+import type { TabScreenProps } from '../../navigation/types';
 
-export function MoreScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenHeader title={t('tabs.More')} leading={null} />;
+export function MoreScreen({
+  navigation,
+}: TabScreenProps<'More'>): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  return (
+    <Screen
+      header={<ScreenHeader title={t('common:tabs.More')} leading={null} />}
+    >
+      <NurseIdentity />
+      <MenuSection title={t('more.daily')}>
+        <ListRow
+          title={t('more.discover')}
+          subtitle={t('more.discoverHint')}
+          leading={<IconCircle glyph={Compass} tone="info" />}
+          onPress={() => navigation.navigate('Discover')}
+        />
+        <ListRow
+          title={t('more.reminders')}
+          subtitle={t('more.remindersHint')}
+          leading={<IconCircle glyph={Bell} tone="advisory" />}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+      </MenuSection>
+      <MenuSection title={t('more.helpAndAccount')}>
+        <ListRow
+          title={t('more.support')}
+          subtitle={t('more.supportHint')}
+          leading={<IconCircle glyph={Headset} tone="success" />}
+          onPress={() => navigation.navigate('Support')}
+        />
+        <ListRow
+          title={t('title')}
+          subtitle={t('more.settingsHint')}
+          leading={<IconCircle glyph={Settings} />}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </MenuSection>
+    </Screen>
+  );
 }

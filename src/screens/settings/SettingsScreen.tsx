@@ -1,0 +1,66 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Euro from 'lucide-react-native/icons/euro';
+import FileUp from 'lucide-react-native/icons/file-up';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { MenuSection } from '../../components/MenuSection';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { LanguageRow } from '../../components/settings/LanguageRow';
+import type { ScreenProps } from '../../navigation/types';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen header={<ScreenHeader title={t('title')} />}>
+      <MenuSection title={t('sections.practice')}>
+        <ListRow
+          title={t('profile')}
+          subtitle={t('profileHint')}
+          leading={<IconCircle glyph={UserRound} />}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow
+          title={t('cardReader')}
+          leading={<IconCircle glyph={CreditCard} />}
+          onPress={() => navigation.navigate('CardReader')}
+        />
+        <ListRow
+          title={t('tariff')}
+          leading={<IconCircle glyph={Euro} />}
+          onPress={() => navigation.navigate('Tariff')}
+        />
+      </MenuSection>
+      <MenuSection title={t('sections.app')}>
+        <LanguageRow />
+        <ListRow
+          title={t('security')}
+          subtitle={t('securityHint')}
+          leading={<IconCircle glyph={ShieldCheck} />}
+          onPress={() => navigation.navigate('Security')}
+        />
+      </MenuSection>
+      <MenuSection title={t('sections.data')}>
+        <ListRow
+          title={t('sync')}
+          subtitle={t('syncHint')}
+          leading={<IconCircle glyph={RefreshCw} />}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+        <ListRow
+          title={t('patientImport')}
+          subtitle={t('patientImportHint')}
+          leading={<IconCircle glyph={FileUp} />}
+          onPress={() => navigation.navigate('PatientImport')}
+        />
+      </MenuSection>
+    </Screen>
+  );
+}
