@@ -122,3 +122,47 @@ components:
         rejectText: { type: string, maxLength: 500, nullable: true }
         amountCents: { type: integer, minimum: -100000000, maximum: 100000000, nullable: true }
         paidOn: { type: string, format: date, nullable: true }
+    SendRequest:
+      description: Names the revision to send. invoiceId and totalCents must match what was queued under that number and revision.
+      type: object
+      additionalProperties: false
+      required: [invoiceId, revision, totalCents]
+      properties:
+        invoiceId: { type: string, format: uuid }
+        revision: { type: integer, minimum: 1, maximum: 1000 }
+        totalCents: { type: integer, minimum: 0, maximum: 100000000 }
+    SendReply:
+      type: object
+      required: [outcome]
+      properties:
+        outcome: { type: string, enum: [accepted, rejected] }
+        rejectCode: { type: string }
+        rejectText: { type: string }
+    EligibilityRequest:
+      type: object
+      additionalProperties: false
+      required: [patient, careDate]
+      properties:
+        patient: { $ref: '#/components/schemas/InvoicePatient' }
+        careDate: { type: string, format: date }
+    Eligibility:
+      description: A patient's rights on the care date. A part is null when its payer did not answer for this patient.
+      type: object
+      required: [fund, complementary]
+      properties:
+        fund: { allOf: [{ $ref: '#/components/schemas/FundRights' }], nullable: true }
+        complementary: { allOf: [{ $ref: '#/components/schemas/ComplementaryRights' }], nullable: true }
+    FundRights:
+      type: object
+      required: [fundCode, fundScheme, fullExemption]
+      properties:
+        fundCode: { type: string, pattern: '^[0-9]{9}$' }
+        fundScheme: { $ref: '#/components/schemas/FundScheme' }
+        fullExemption: { type: boolean }
+    ComplementaryRights:
+      description: Both fields are null when the patient has no complementary cover.
+      type: object
+      required: [complementaryId, memberNo]
+      properties:
+        complementaryId: { type: string, maxLength: 40, nullable: true }
+        memberNo: { type: string, maxLength: 40, nullable: true }
