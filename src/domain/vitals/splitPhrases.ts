@@ -1,0 +1,55 @@
+const SUBJECTS = ['PRESSURE', 'PULSE', 'TEMP', 'GLUCOSE', 'SPO2'] as const;
+const UNITS = ['g', 'mg', 'mmol', '%', '°'];
+/** Tokens that may stand between the numbers of one phrase. */
+const CONNECTORS = [',', '/', 'a', 'de', 'et', 'ou', 'la', 'euh'];
+
+export type Subject = (typeof SUBJECTS)[number];
+
+/** A subject and the first run of numbers that follows it. */
+export interface Phrase {
+  subject: Subject;
+  /** As text, because the zero of "1 05" matters. */
+  numbers: string[];
+  unit: string | null;
+}
+
+/** Groups the tokens of normalizeDictation by subject. Phrases without a number are left out. */
+export function splitPhrases(tokens: string[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  let isOpen = false;
+
+  tokens.forEach((token, index) => {
+    const phrase = phrases[phrases.length - 1];
+    const subject =
+      token === 'CORRECTION' && isOpen
+        ? phrase?.subject
+        : SUBJECTS.find(name => name === token);
+    if (subject !== undefined) {
+      phrases.push({ subject, numbers: [], unit: null });
+      isOpen = true;
+    } else if (phrase !== undefined && isOpen) {
+      isOpen = appendToken(phrase, token, tokens[index - 1] === ',');
+    }
+  });
+  return phrases.filter(phrase => phrase.numbers.length > 0);
+}
+
+/** Returns false if token ends the phrase. */
+function appendToken(
+  phrase: Phrase,
+  token: string,
+  startsClause: boolean,
+): boolean {
+  if (/^\d/.test(token)) {
+    phrase.numbers.push(token);
+    return true;
+  }
+  if (UNITS.includes(token)) {
+    phrase.unit = token;
+    return true;
+  }
+  // Words may describe the subject before its value: "pouls régulier à 72".
+  const isQualifier =
+    token !== 'OTHER' && phrase.numbers.length === 0 && !startsClause;
+  return isQualifier || CONNECTORS.includes(token);
+}
