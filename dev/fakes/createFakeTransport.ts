@@ -38,7 +38,11 @@ export function createFakeTransport(
   const sendOverHttp: AxiosAdapter = getAdapter('fetch');
   let currentInterceptor: RequestInterceptor | null = null;
 
-  function openSocket(path: string, listeners: SocketListeners): Socket {
+  function openSocket(
+    path: string,
+    protocols: string[],
+    listeners: SocketListeners,
+  ): Socket {
     if (!device.getState().isOnline) {
       Promise.resolve().then(listeners.onClose);
       return { send: () => {}, close: () => {} };
@@ -46,7 +50,7 @@ export function createFakeTransport(
     const unsubscribe = subscribeToField(device, 'isOnline', () =>
       socket.close(),
     );
-    const socket = openWebSocket(serverUrl + path, {
+    const socket = openWebSocket(serverUrl + path, protocols, {
       ...listeners,
       onClose() {
         unsubscribe();

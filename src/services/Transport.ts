@@ -17,5 +17,9 @@ export interface Transport {
   /** Base URL without a trailing slash. */
   serverUrl: string;
   sendRequest: AxiosAdapter;
-  openSocket(path: string, listeners: SocketListeners): Socket;
+  openSocket(
+    path: string,
+    protocols: string[],
+    listeners: SocketListeners,
+  ): Socket;
 }
