@@ -1,0 +1,7 @@
+package app
+
+type supportHandlers struct{}
+
+func (app *App) wireSupport() (supportHandlers, error) {
+	return supportHandlers{}, nil
+}

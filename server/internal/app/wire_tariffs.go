@@ -1,0 +1,7 @@
+package app
+
+type tariffHandlers struct{}
+
+func (app *App) wireTariffs() (tariffHandlers, error) {
+	return tariffHandlers{}, nil
+}
