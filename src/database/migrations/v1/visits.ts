@@ -21,5 +21,7 @@ export const visitsStatements: string[] = [
   'create index visit_plannedAt on visit (plannedAt)',
   'create index visit_performedAt on visit (performedAt)',
   'create index visit_patientId on visit (patientId, plannedAt)',
+  'create index visit_slotAt on visit (patientId, slotAt)',
+  'create index visit_patientId_performedAt on visit (patientId, performedAt)',
   'create index visit_status on visit (status, plannedAt)',
 ];
