@@ -469,6 +469,7 @@ components:
         - coverEndOn
         - fullExemption
         - isPalliative
+        - lastBsiOn
         - address
         - phone
         - accessNotes
@@ -536,6 +537,11 @@ components:
           type: boolean
         isPalliative:
           type: boolean
+        lastBsiOn:
+          type: string
+          format: date
+          nullable: true
+          description: Date of the last BSI that was not billed through Chevet.
         address:
           type: string
           maxLength: 300
@@ -604,6 +610,7 @@ components:
         - exemption
         - requiresNightCare
         - requiresDailyCare
+        - hasPriorAgreement
         - careLocation
         - acts
         - treatments
@@ -652,6 +659,8 @@ components:
         requiresNightCare:
           type: boolean
         requiresDailyCare:
+          type: boolean
+        hasPriorAgreement:
           type: boolean
         careLocation:
           $ref: '#/components/schemas/CareLocation'

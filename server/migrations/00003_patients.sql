@@ -16,6 +16,7 @@ CREATE TABLE patients (
     cover_end_on date,
     full_exemption boolean NOT NULL,
     is_palliative boolean NOT NULL,
+    last_bsi_on date,
     address text NOT NULL,
     phone text,
     access_notes text,

@@ -13,6 +13,7 @@ CREATE TABLE prescriptions (
     exemption text,
     requires_night_care boolean NOT NULL,
     requires_daily_care boolean NOT NULL,
+    has_prior_agreement boolean NOT NULL,
     care_location text NOT NULL,
     acts jsonb NOT NULL,
     treatments jsonb NOT NULL,

@@ -20,6 +20,7 @@ components:
           coverEndOn,
           fullExemption,
           isPalliative,
+          lastBsiOn,
           address,
           phone,
           accessNotes,
@@ -49,6 +50,7 @@ components:
         coverEndOn: { type: string, format: date, nullable: true }
         fullExemption: { type: boolean }
         isPalliative: { type: boolean }
+        lastBsiOn: { type: string, format: date, nullable: true, description: 'Date of the last BSI that was not billed through Chevet.' }
         address: { type: string, maxLength: 300 }
         phone: { type: string, maxLength: 30, nullable: true }
         accessNotes: { type: string, maxLength: 1000, nullable: true }

@@ -17,6 +17,7 @@ components:
           exemption,
           requiresNightCare,
           requiresDailyCare,
+          hasPriorAgreement,
           careLocation,
           acts,
           treatments,
@@ -37,6 +38,7 @@ components:
         exemption: { allOf: [{ $ref: '#/components/schemas/Exemption' }], nullable: true }
         requiresNightCare: { type: boolean }
         requiresDailyCare: { type: boolean }
+        hasPriorAgreement: { type: boolean }
         careLocation: { $ref: '#/components/schemas/CareLocation' }
         acts: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/PrescribedAct' } }
         treatments: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/Treatment' } }

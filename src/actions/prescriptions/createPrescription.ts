@@ -1,7 +1,7 @@
 import type { Prescription } from '../../api/schema';
 import { insertRecord } from '../../database/writeRecords';
 import type { ActionContext } from '../Action';
-import { queuePhotoChanges } from './queuePhotoChanges';
+import { queuePhotoUploads } from '../photos/queuePhotoUploads';
 import { replanVisits } from './replanVisits';
 
 /** Stores prescription and plans its visits from its start date, even if that date is past. */
@@ -11,9 +11,6 @@ export async function createPrescription(
 ): Promise<void> {
   const { id, patientId, startOn, photoIds } = prescription;
   await insertRecord(context.transaction, 'prescription', prescription);
-  await queuePhotoChanges(context, id, {
-    previousIds: [],
-    currentIds: photoIds,
-  });
+  await queuePhotoUploads(context, id, photoIds);
   await replanVisits(context, patientId, startOn);
 }

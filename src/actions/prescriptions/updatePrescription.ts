@@ -2,7 +2,7 @@ import type { Prescription } from '../../api/schema';
 import { getRecord } from '../../database/readRecords';
 import { updateRecord } from '../../database/writeRecords';
 import type { ActionContext } from '../Action';
-import { queuePhotoChanges } from './queuePhotoChanges';
+import { queuePhotoUploads } from '../photos/queuePhotoUploads';
 import { replanVisits } from './replanVisits';
 
 /** Stores changes and replans the visits that are still planned. */
@@ -19,10 +19,8 @@ export async function updatePrescription(
     prescriptionId,
     changes,
   );
-  await queuePhotoChanges(context, prescriptionId, {
-    previousIds: previous.photoIds,
-    currentIds: photoIds,
-  });
+  const addedPhotoIds = photoIds.filter(id => !previous.photoIds.includes(id));
+  await queuePhotoUploads(context, prescriptionId, addedPhotoIds);
   const fromDate = startOn < previous.startOn ? startOn : previous.startOn;
   await replanVisits(context, patientId, fromDate);
 }

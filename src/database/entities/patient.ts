@@ -20,6 +20,7 @@ export const patientEntity: EntityDefinition<Patient, { searchText: string }> =
       coverEndOn: 'text',
       fullExemption: 'boolean',
       isPalliative: 'boolean',
+      lastBsiOn: 'text',
       address: 'text',
       phone: 'text',
       accessNotes: 'text',

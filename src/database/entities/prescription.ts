@@ -19,6 +19,7 @@ export const prescriptionEntity: EntityDefinition<
     exemption: 'text',
     requiresNightCare: 'boolean',
     requiresDailyCare: 'boolean',
+    hasPriorAgreement: 'boolean',
     careLocation: 'text',
     acts: 'json',
     treatments: 'json',

@@ -1,10 +1,17 @@
+/**
+ * captured: in a form that is not saved yet. pending: waits for its upload.
+ * refused: the server does not accept the file. uploaded: the server has it.
+ */
+export type PhotoStatus = 'captured' | 'pending' | 'refused' | 'uploaded';
+
 export interface PhotoTables {
-  /** Photos of this phone that the server has not stored yet. */
-  photoUpload: {
+  /** One row per file of PhotoStorage. */
+  storedPhoto: {
     photoId: string;
-    prescriptionId: string;
-    /** The HTTP status with which the server refused the file. Null while the upload is retried. */
-    refusalStatus: number | null;
+    /** Null while the status is captured. */
+    prescriptionId: string | null;
+    status: PhotoStatus;
+    storedAt: string;
   };
   /** Visit plans to compute again once the other phones' prescriptions have been pulled. */
   pendingPlan: { patientId: string; fromDate: string };

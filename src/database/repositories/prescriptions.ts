@@ -1,8 +1,7 @@
 import type { Prescription } from '../../api/schema';
+import type { Prescriber } from '../../domain/prescriptions/suggestPrescribers';
 import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
-
-export type Prescriber = Pick<Prescription, 'prescriberId' | 'prescriberName'>;
 
 const RECENT_PRESCRIPTION_COUNT = 500;
 

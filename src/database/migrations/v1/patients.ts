@@ -15,6 +15,7 @@ export const patientsStatements: string[] = [
     coverEndOn text,
     fullExemption integer not null,
     isPalliative integer not null,
+    lastBsiOn text,
     address text not null,
     phone text,
     accessNotes text,

@@ -1,7 +1,9 @@
 export const photosStatements: string[] = [
-  `create table photoUpload (
+  `create table storedPhoto (
     photoId text primary key,
-    prescriptionId text not null,
-    refusalStatus integer
+    prescriptionId text,
+    status text not null,
+    storedAt text not null
   ) strict`,
+  'create index storedPhoto_status on storedPhoto (status, storedAt)',
 ];

@@ -12,6 +12,7 @@ export const prescriptionsStatements: string[] = [
     exemption text,
     requiresNightCare integer not null,
     requiresDailyCare integer not null,
+    hasPriorAgreement integer not null,
     careLocation text not null,
     acts text not null,
     treatments text not null,
