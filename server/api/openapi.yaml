@@ -97,9 +97,504 @@ paths:
                 $ref: '#/components/schemas/SyncResponse'
         default:
           $ref: '#/components/responses/Failure'
+  /tickets:
+    get:
+      operationId: listTickets
+      summary: The nurse's 200 most recently active tickets, and the support team's contacts.
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketList'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: openTicket
+      summary: Open a ticket.
+      description: A repeated id returns the stored ticket. While an exchange is requested, another reader_exchange returns that ticket, whose id differs from the one sent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTicket'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+        default:
+          $ref: '#/components/responses/Failure'
+  /tickets/{ticketId}/messages:
+    get:
+      operationId: listTicketMessages
+      summary: A page of a ticket's messages, oldest first.
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+        - $ref: '#/components/parameters/AfterMessageId'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketMessagePage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: sendTicketMessage
+      summary: Add a message, which reopens the ticket. A repeated id returns the stored message.
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTicketMessage'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketMessage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /tickets/{ticketId}/read-receipt:
+    put:
+      operationId: markTicketRead
+      summary: Record how far the nurse has read, for all her phones. It never moves back.
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadReceipt'
+      responses:
+        "204":
+          description: Success.
+        default:
+          $ref: '#/components/responses/Failure'
+  /content:
+    get:
+      operationId: listContent
+      summary: A page of published content, newest first.
+      parameters:
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/ContentKind'
+        - $ref: '#/components/parameters/BeforeSortKey'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContentPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /content/{contentId}:
+    get:
+      operationId: getContent
+      summary: One published item.
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContentItem'
+        default:
+          $ref: '#/components/responses/Failure'
+  /content/{contentId}/questions:
+    get:
+      operationId: listQuestions
+      summary: A page of a discussion, newest first. It holds the answered questions and the caller's own.
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+        - $ref: '#/components/parameters/BeforeSortKey'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuestionPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: askQuestion
+      summary: Ask about a webinar or tutorial. A repeated id returns the stored question.
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewQuestion'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Question'
+        default:
+          $ref: '#/components/responses/Failure'
+  /ads:
+    get:
+      operationId: listAds
+      summary: The current banners. They are the same for everyone, so the caller is not identified.
+      security: []
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /ads/{adId}/image:
+    get:
+      operationId: getAdImage
+      summary: A banner's PNG or JPEG image, which never changes.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/AdId'
+      responses:
+        "200":
+          description: Success.
+          headers:
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/login:
+    post:
+      operationId: logInAgent
+      summary: Exchange an agent's e-mail and password for a token that lasts 12 hours.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AgentCredentials'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentGrant'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/tickets:
+    get:
+      operationId: listAgentTickets
+      summary: A page of all nurses' tickets, most recently opened first.
+      security:
+        - agentToken: []
+      parameters:
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/TicketStatus'
+        - name: type
+          in: query
+          schema:
+            $ref: '#/components/schemas/TicketType'
+        - name: overdue
+          in: query
+          description: True keeps the exchanges still requested after their dueBy.
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/BeforeSortKey'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentTicketPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/tickets/{ticketId}/messages:
+    get:
+      operationId: listAgentTicketMessages
+      summary: A page of a ticket's messages, oldest first.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+        - $ref: '#/components/parameters/AfterMessageId'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketMessagePage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: answerTicket
+      summary: Reply to the nurse. A repeated id returns the stored message.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTicketMessage'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketMessage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/tickets/{ticketId}/close:
+    post:
+      operationId: closeTicket
+      summary: Close a ticket. Refused with 409 while its exchange is requested.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/tickets/{ticketId}/complete-exchange:
+    post:
+      operationId: completeExchange
+      summary: Mark the reader replaced and close the ticket.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/tickets/{ticketId}/cancel-exchange:
+    post:
+      operationId: cancelExchange
+      summary: Return the reader to paired and close the ticket.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/TicketId'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/content:
+    get:
+      operationId: listAgentContent
+      summary: A page of published and scheduled content, newest first.
+      security:
+        - agentToken: []
+      parameters:
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/ContentKind'
+        - $ref: '#/components/parameters/BeforeSortKey'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContentPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/content/{contentId}:
+    put:
+      operationId: publishContent
+      summary: Publish an item under an id chosen by the caller, or correct it.
+      security:
+        - agentToken: []
+      x-max-body-bytes: 262144
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContentDraft'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContentItem'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: withdrawContent
+      summary: Withdraw an item. Publishing it again restores its discussion.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+      responses:
+        "204":
+          description: Success.
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/questions:
+    get:
+      operationId: listAgentQuestions
+      summary: A page of the questions of all discussions, newest first.
+      security:
+        - agentToken: []
+      parameters:
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/QuestionStatus'
+        - $ref: '#/components/parameters/BeforeSortKey'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuestionPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/questions/{questionId}/answer:
+    put:
+      operationId: answerQuestion
+      summary: Answer a question, which shows it to all nurses unless it is hidden.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/QuestionId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionAnswer'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Question'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/questions/{questionId}/visibility:
+    put:
+      operationId: moderateQuestion
+      summary: Hide a question from everyone but its author, or undo that.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/QuestionId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionVisibility'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Question'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/ads:
+    post:
+      operationId: publishAd
+      summary: Publish a banner. At most 20 run at once.
+      security:
+        - agentToken: []
+      x-max-body-bytes: 524288
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdDraft'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ad'
+        default:
+          $ref: '#/components/responses/Failure'
+  /agent/ads/{adId}:
+    delete:
+      operationId: withdrawAd
+      summary: Withdraw a banner.
+      security:
+        - agentToken: []
+      parameters:
+        - $ref: '#/components/parameters/AdId'
+      responses:
+        "204":
+          description: Success.
+        default:
+          $ref: '#/components/responses/Failure'
 components:
   securitySchemes:
     nurseToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+    agentToken:
       type: http
       scheme: bearer
       bearerFormat: JWT
@@ -1713,3 +2208,550 @@ components:
         - software
         - training
         - other
+    TicketType:
+      type: string
+      enum:
+        - accounting
+        - product
+        - support
+        - reader_exchange
+    TicketStatus:
+      type: string
+      enum:
+        - open
+        - answered
+        - closed
+    ExchangeStatus:
+      type: string
+      enum:
+        - requested
+        - completed
+        - cancelled
+    NewTicket:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - type
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/TicketType'
+        readerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The CardReader of a reader_exchange. Null if it never paired.
+    Ticket:
+      type: object
+      required:
+        - id
+        - type
+        - status
+        - openedAt
+        - updatedAt
+        - dueBy
+        - exchangeStatus
+        - readerId
+        - lastMessageId
+        - readUntil
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/TicketType'
+        status:
+          $ref: '#/components/schemas/TicketStatus'
+        openedAt:
+          type: string
+          format: date-time
+          description: When the server received the ticket.
+        updatedAt:
+          type: string
+          format: date-time
+        dueBy:
+          type: string
+          format: date-time
+          nullable: true
+          description: For a reader_exchange, openedAt plus 24 hours.
+        exchangeStatus:
+          allOf:
+            - $ref: '#/components/schemas/ExchangeStatus'
+          nullable: true
+        readerId:
+          type: string
+          format: uuid
+          nullable: true
+        lastMessageId:
+          type: string
+          format: uuid
+          nullable: true
+        readUntil:
+          type: string
+          format: date-time
+          description: Replies sent after this time are unread by the nurse.
+    TicketList:
+      type: object
+      required:
+        - tickets
+        - contacts
+      properties:
+        tickets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+        contacts:
+          $ref: '#/components/schemas/SupportContacts'
+    SupportContacts:
+      type: object
+      required:
+        - phone
+        - email
+        - socialLinks
+      properties:
+        phone:
+          type: string
+          nullable: true
+        email:
+          type: string
+          nullable: true
+        socialLinks:
+          type: array
+          items:
+            $ref: '#/components/schemas/SocialLink'
+    SocialLink:
+      type: object
+      required:
+        - name
+        - url
+      properties:
+        name:
+          type: string
+        url:
+          $ref: '#/components/schemas/HttpsUrl'
+    NewTicketMessage:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          $ref: '#/components/schemas/MessageText'
+    MessageText:
+      type: string
+      minLength: 1
+      maxLength: 2000
+      pattern: \S
+    TicketMessage:
+      type: object
+      required:
+        - id
+        - ticketId
+        - fromAgent
+        - agentName
+        - text
+        - sentAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        ticketId:
+          type: string
+          format: uuid
+        fromAgent:
+          type: boolean
+        agentName:
+          type: string
+          nullable: true
+        text:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+          description: When the server received the message. Strictly increases within a ticket.
+    TicketMessagePage:
+      type: object
+      required:
+        - messages
+        - hasMore
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketMessage'
+        hasMore:
+          type: boolean
+    ReadReceipt:
+      type: object
+      additionalProperties: false
+      required:
+        - readUntil
+      properties:
+        readUntil:
+          type: string
+          format: date-time
+          description: The sentAt of the last message read.
+    HttpsUrl:
+      type: string
+      maxLength: 2000
+      pattern: ^https://[A-Za-z0-9][!-~]*$
+    SortKey:
+      type: string
+      pattern: ^[0-9]{13}_[0-9a-f-]{36}$
+      description: Unique. Byte order is chronological order.
+    ContentKind:
+      type: string
+      enum:
+        - tip
+        - news
+        - wellbeing
+        - webinar
+        - tutorial
+    ContentItem:
+      type: object
+      required:
+        - id
+        - kind
+        - title
+        - body
+        - mediaUrl
+        - startsAt
+        - publishedAt
+        - sortKey
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ContentKind'
+        title:
+          type: string
+        body:
+          type: string
+          description: Plain text. A blank line separates paragraphs.
+        mediaUrl:
+          type: string
+          nullable: true
+        startsAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set for a webinar.
+        publishedAt:
+          type: string
+          format: date-time
+        sortKey:
+          $ref: '#/components/schemas/SortKey'
+    ContentPage:
+      type: object
+      required:
+        - items
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentItem'
+        hasMore:
+          type: boolean
+    QuestionStatus:
+      type: string
+      enum:
+        - unanswered
+        - answered
+        - hidden
+      description: Only an answered question is shown to other nurses.
+    NewQuestion:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          $ref: '#/components/schemas/MessageText'
+    Question:
+      type: object
+      required:
+        - id
+        - contentId
+        - status
+        - authorName
+        - isOwn
+        - text
+        - askedAt
+        - answer
+        - agentName
+        - sortKey
+      properties:
+        id:
+          type: string
+          format: uuid
+        contentId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/QuestionStatus'
+        authorName:
+          type: string
+          nullable: true
+          description: The nurse's first name.
+        isOwn:
+          type: boolean
+          description: True if the caller asked it.
+        text:
+          type: string
+        askedAt:
+          type: string
+          format: date-time
+        answer:
+          type: string
+          nullable: true
+        agentName:
+          type: string
+          nullable: true
+        sortKey:
+          $ref: '#/components/schemas/SortKey'
+    QuestionPage:
+      type: object
+      required:
+        - items
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+        hasMore:
+          type: boolean
+    Ad:
+      type: object
+      required:
+        - id
+        - advertiser
+        - description
+        - targetUrl
+        - imagePath
+        - imageWidth
+        - imageHeight
+      properties:
+        id:
+          type: string
+          format: uuid
+        advertiser:
+          type: string
+        description:
+          type: string
+          description: The text of the image, for screen readers.
+        targetUrl:
+          $ref: '#/components/schemas/HttpsUrl'
+        imagePath:
+          type: string
+          description: Relative to this server's base URL.
+        imageWidth:
+          type: integer
+        imageHeight:
+          type: integer
+    AdList:
+      type: object
+      required:
+        - ads
+      properties:
+        ads:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ad'
+    AgentCredentials:
+      type: object
+      additionalProperties: false
+      required:
+        - email
+        - password
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+    AgentGrant:
+      type: object
+      required:
+        - token
+        - expiresAt
+      properties:
+        token:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+    AgentTicket:
+      type: object
+      required:
+        - ticket
+        - nurse
+        - readerSerial
+        - sortKey
+      properties:
+        ticket:
+          $ref: '#/components/schemas/Ticket'
+        nurse:
+          $ref: '#/components/schemas/TicketAuthor'
+        readerSerial:
+          type: string
+          nullable: true
+        sortKey:
+          $ref: '#/components/schemas/SortKey'
+    TicketAuthor:
+      type: object
+      required:
+        - email
+        - firstName
+        - lastName
+      properties:
+        email:
+          type: string
+        firstName:
+          type: string
+          nullable: true
+        lastName:
+          type: string
+          nullable: true
+    AgentTicketPage:
+      type: object
+      required:
+        - items
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentTicket'
+        hasMore:
+          type: boolean
+    ContentDraft:
+      type: object
+      additionalProperties: false
+      required:
+        - kind
+        - title
+        - body
+      properties:
+        kind:
+          $ref: '#/components/schemas/ContentKind'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+          pattern: \S
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+          pattern: \S
+        mediaUrl:
+          $ref: '#/components/schemas/HttpsUrl'
+        startsAt:
+          type: string
+          format: date-time
+          description: Required for a webinar, refused for other kinds.
+        publishedAt:
+          type: string
+          format: date-time
+          description: Defaults to the stored time, or to now. A future time schedules the item.
+    QuestionAnswer:
+      type: object
+      additionalProperties: false
+      required:
+        - text
+      properties:
+        text:
+          $ref: '#/components/schemas/MessageText'
+    QuestionVisibility:
+      type: object
+      additionalProperties: false
+      required:
+        - isHidden
+      properties:
+        isHidden:
+          type: boolean
+    AdDraft:
+      type: object
+      additionalProperties: false
+      required:
+        - advertiser
+        - description
+        - targetUrl
+        - image
+      properties:
+        advertiser:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: \S
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: \S
+        targetUrl:
+          $ref: '#/components/schemas/HttpsUrl'
+        image:
+          type: string
+          format: byte
+          maxLength: 400000
+          description: A PNG or JPEG in base64, up to 300 kB and 2400 pixels wide, 2 to 8 times as wide as high.
+  parameters:
+    TicketId:
+      name: ticketId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    AfterMessageId:
+      name: after
+      in: query
+      description: The id of the last message received. Absent or unknown, the page starts at the first message.
+      schema:
+        type: string
+        format: uuid
+    ContentId:
+      name: contentId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    AdId:
+      name: adId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    BeforeSortKey:
+      name: before
+      in: query
+      description: The sortKey of the last item of the previous page.
+      schema:
+        $ref: '#/components/schemas/SortKey'
+    QuestionId:
+      name: questionId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid

@@ -1,4 +1,4 @@
-import { isAllowedLink } from './links';
+import { isAllowedLink, splitLinks } from './links';
 
 test.each([
   'https://chevet.example/aide?page=1',
@@ -21,4 +21,18 @@ test.each([
   'https://chevet.example\nsms:1',
 ])('refuses %j', url => {
   expect(isAllowedLink(url)).toBe(false);
+});
+
+test('leaves closing punctuation out of an embedded link', () => {
+  expect(splitLinks('Voir (https://chevet.example/aide).')).toEqual([
+    { text: 'Voir (', isLink: false },
+    { text: 'https://chevet.example/aide', isLink: true },
+    { text: ').', isLink: false },
+  ]);
+});
+
+test('keeps an http address as plain text', () => {
+  expect(splitLinks('http://chevet.example')).toEqual([
+    { text: 'http://chevet.example', isLink: false },
+  ]);
 });

@@ -9,13 +9,18 @@ import { ListRow } from '../../components/ListRow';
 import { MenuSection } from '../../components/MenuSection';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ActiveServicesMenu } from '../../components/settings/ActiveServicesMenu';
 import { NurseIdentity } from '../../components/settings/NurseIdentity';
+import { UnreadBadge } from '../../components/support/UnreadBadge';
+import { countUnreadReplies } from '../../database/repositories/supportTickets';
+import { useQuery } from '../../hooks/useQuery';
 import type { TabScreenProps } from '../../navigation/types';
 
 export function MoreScreen({
   navigation,
 }: TabScreenProps<'More'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const unreadCount = useQuery(countUnreadReplies).data ?? 0;
   return (
     <Screen
       header={<ScreenHeader title={t('common:tabs.More')} leading={null} />}
@@ -35,11 +40,13 @@ export function MoreScreen({
           onPress={() => navigation.navigate('Reminders')}
         />
       </MenuSection>
+      <ActiveServicesMenu />
       <MenuSection title={t('more.helpAndAccount')}>
         <ListRow
           title={t('more.support')}
           subtitle={t('more.supportHint')}
           leading={<IconCircle glyph={Headset} tone="success" />}
+          trailing={<UnreadBadge count={unreadCount} />}
           onPress={() => navigation.navigate('Support')}
         />
         <ListRow

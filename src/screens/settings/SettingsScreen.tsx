@@ -9,15 +9,20 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { MenuSection } from '../../components/MenuSection';
+import { ServiceToggles } from '../../components/optionalServices/ServiceToggles';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
 import { LanguageRow } from '../../components/settings/LanguageRow';
+import { findCurrentCardReader } from '../../database/repositories/cardReaders';
+import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('settings');
+  const cardReader = useQuery(findCurrentCardReader).data;
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <MenuSection title={t('sections.practice')}>
@@ -29,6 +34,7 @@ export function SettingsScreen({
         />
         <ListRow
           title={t('cardReader')}
+          subtitle={t(`readerStatuses.${cardReader?.status ?? 'none'}`)}
           leading={<IconCircle glyph={CreditCard} />}
           onPress={() => navigation.navigate('CardReader')}
         />
@@ -38,6 +44,9 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('Tariff')}
         />
       </MenuSection>
+      <Section title={t('sections.services')}>
+        <ServiceToggles />
+      </Section>
       <MenuSection title={t('sections.app')}>
         <LanguageRow />
         <ListRow

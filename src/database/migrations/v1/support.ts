@@ -1,1 +1,59 @@
-export const supportStatements: string[] = [];
+export const supportStatements: string[] = [
+  `create table supportTicket (
+    id text primary key,
+    type text not null,
+    status text not null,
+    openedAt text not null,
+    updatedAt text not null,
+    dueBy text,
+    exchangeStatus text,
+    readerId text,
+    lastMessageId text,
+    readUntil text not null,
+    isReadReceiptPending integer not null default 0,
+    delivery text not null
+  ) strict`,
+  'create index supportTicket_updatedAt on supportTicket (updatedAt)',
+  'create index supportTicket_delivery on supportTicket (delivery)',
+  'create index supportTicket_isReadReceiptPending on supportTicket (isReadReceiptPending)',
+  'create index supportTicket_exchangeStatus on supportTicket (exchangeStatus)',
+  `create table supportMessage (
+    sequence integer primary key,
+    id text not null unique,
+    ticketId text not null,
+    agentName text,
+    text text not null,
+    sentAt text not null,
+    delivery text not null
+  ) strict`,
+  'create index supportMessage_ticketId on supportMessage (ticketId, delivery, sentAt desc, sequence desc)',
+  'create index supportMessage_delivery on supportMessage (delivery)',
+  'create table supportContacts (contacts text not null) strict',
+  `create table contentItem (
+    id text primary key,
+    kind text not null,
+    title text not null,
+    body text not null,
+    mediaUrl text,
+    startsAt text,
+    publishedAt text not null,
+    sortKey text not null
+  ) strict`,
+  'create index contentItem_sortKey on contentItem (sortKey)',
+  'create index contentItem_kind on contentItem (kind, sortKey)',
+  `create table discussionQuestion (
+    id text primary key,
+    contentId text not null,
+    status text not null,
+    authorName text,
+    isOwn integer not null,
+    text text not null,
+    askedAt text not null,
+    answer text,
+    agentName text,
+    sortKey text not null,
+    delivery text not null
+  ) strict`,
+  'create index discussionQuestion_contentId on discussionQuestion (contentId, delivery, sortKey desc)',
+  'create index discussionQuestion_delivery on discussionQuestion (delivery)',
+];
