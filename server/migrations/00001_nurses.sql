@@ -16,10 +16,14 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_nurse ON sessions (nurse_id);
 
+-- A row exists for an unknown address too, so that requests cost the same with or without an account.
 CREATE TABLE password_resets (
-    nurse_id uuid PRIMARY KEY REFERENCES nurses (id),
-    code_hash bytea NOT NULL,
-    attempt_count integer NOT NULL,
+    id uuid PRIMARY KEY,
+    email text NOT NULL UNIQUE,
+    language text NOT NULL,
+    code_hash bytea,
+    failure_count integer NOT NULL,
+    mail_due_at timestamptz,
     expires_at timestamptz NOT NULL
 );
 

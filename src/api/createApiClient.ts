@@ -4,6 +4,10 @@ import type { Transport } from '../services/Transport';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+export function formatAuthorization(token: string): string {
+  return `Bearer ${token}`;
+}
+
 export function createApiClient(
   transport: Transport,
   getToken: () => string | null,
@@ -16,7 +20,7 @@ export function createApiClient(
   client.interceptors.request.use(request => {
     const token = getToken();
     if (token !== null) {
-      request.headers.Authorization = `Bearer ${token}`;
+      request.headers.Authorization = formatAuthorization(token);
     }
     return request;
   });

@@ -1,37 +1,66 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
-import { useColors } from '../theme/useColors';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { AppLockProvider } from '../components/account/AppLockProvider';
+import { LogoCover } from '../components/account/LogoCover';
+import { QueryFallback } from '../components/QueryContent';
+import { Screen } from '../components/Screen';
+import { findProfile } from '../database/repositories/profiles';
+import { useAuthState } from '../hooks/useAuthState';
+import { useQuery } from '../hooks/useQuery';
 import { signedInScreens } from './routes';
+import { profileSetupScreens, signedOutScreens } from './routes/authRoutes';
+import { ScreenStack } from './ScreenStack';
 import { TabNavigator } from './TabNavigator';
-import type { RootRoutes, ScreenMap } from './types';
 
-const Stack = createNativeStackNavigator<RootRoutes>();
+const mainScreens = { Tabs: TabNavigator, ...signedInScreens };
 
-function renderScreens(
-  screens: Partial<ScreenMap<RootRoutes>>,
-): ReactElement[] {
-  const entries = Object.entries(screens) as [
-    keyof RootRoutes,
-    ComponentType,
-  ][];
-  return entries.map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} />
-  ));
+function ProfileGate({ hasProfile }: { hasProfile: boolean }): ReactElement {
+  const [isNewAccount] = useState(!hasProfile);
+  if (!hasProfile) {
+    return (
+      <ScreenStack
+        screens={profileSetupScreens}
+        initialRouteName="PracticeProfile"
+      />
+    );
+  }
+  return (
+    <ScreenStack
+      screens={mainScreens}
+      initialRouteName={isNewAccount ? 'Setup' : 'Tabs'}
+    />
+  );
+}
+
+function SignedInNavigator(): ReactElement {
+  const profileQuery = useQuery(findProfile);
+  if (profileQuery.data !== undefined) {
+    return <ProfileGate hasProfile={profileQuery.data !== null} />;
+  }
+  if (profileQuery.error === null) {
+    return <LogoCover />;
+  }
+  return (
+    <Screen header={null}>
+      <QueryFallback query={profileQuery} />
+    </Screen>
+  );
 }
 
 export function RootNavigator(): ReactElement {
-  const colors = useColors();
-  const theme = {
-    ...DefaultTheme,
-    colors: { ...DefaultTheme.colors, background: colors.screen },
-  };
+  const isSignedIn = useAuthState(state => state.session !== null);
+  const hasLocalData = useAuthState(state => state.ownerEmail !== null);
+  if (!isSignedIn) {
+    return (
+      <ScreenStack
+        screens={signedOutScreens}
+        initialRouteName={hasLocalData ? 'SignIn' : 'Welcome'}
+      />
+    );
+  }
   return (
-    <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {renderScreens(signedInScreens)}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <AppLockProvider>
+      <SignedInNavigator />
+    </AppLockProvider>
   );
 }

@@ -16,8 +16,12 @@ import (
 	"chevet.fr/server/internal/identity"
 )
 
-// lastSeenPrecision bounds how often a request writes to its session.
-const lastSeenPrecision = 15 * time.Minute
+const (
+	// sessionLifetime runs from the last renewal. The app renews once a day.
+	sessionLifetime = 30 * 24 * time.Hour
+	// lastSeenPrecision bounds how often a request writes to its session.
+	lastSeenPrecision = 15 * time.Minute
+)
 
 // session is one signed-in phone. Deleting the row revokes its tokens.
 type session struct {
@@ -31,7 +35,7 @@ type session struct {
 
 func (handler *Handler) openSession(ctx context.Context, owner nurse, deviceName *string) (api.SessionGrant, error) {
 	now := getCurrentTime()
-	opened := session{ID: uuid.New(), NurseID: owner.ID, CreatedAt: now, LastSeenAt: now, ExpiresAt: now.Add(handler.settings.SessionLifetime)}
+	opened := session{ID: uuid.New(), NurseID: owner.ID, CreatedAt: now, LastSeenAt: now, ExpiresAt: now.Add(sessionLifetime)}
 	if deviceName != nil {
 		opened.DeviceName = *deviceName
 	}

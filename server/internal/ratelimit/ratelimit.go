@@ -7,6 +7,7 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"net/http"
+	"net/netip"
 	"time"
 
 	"gorm.io/gorm"
@@ -72,4 +73,14 @@ func (limiter *Limiter) DeleteExpired(ctx context.Context) error {
 func hashKey(rule Rule, subject string) []byte {
 	hash := sha256.Sum256([]byte(rule.Name + ":" + subject))
 	return hash[:]
+}
+
+// GetAddressSubject returns the subject of a client's IP address. An IPv6
+// subscriber controls a whole /64 network, which counts as one subject.
+func GetAddressSubject(clientAddress string) string {
+	address, err := netip.ParseAddr(clientAddress)
+	if err != nil || address.Unmap().Is4() {
+		return clientAddress
+	}
+	return netip.PrefixFrom(address, 64).Masked().String()
 }

@@ -10,4 +10,5 @@ export const profileStatements: string[] = [
     zone text not null,
     coordinates text
   ) strict`,
+  'create table databaseOwner (nurseId text primary key, email text not null) strict',
 ];
