@@ -3,6 +3,8 @@ paths:
     post:
       operationId: syncRecords
       summary: Push a batch of mutations, then pull a page of changes.
+      description: A cursor from before a restore gets 409 epoch_changed, and no mutation is applied.
+      x-max-body-bytes: 4194304
       requestBody:
         required: true
         content:
@@ -14,6 +16,31 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SyncResponse' }
+        default: { $ref: '#/components/responses/Failure' }
+  /sync/offers:
+    post:
+      operationId: offerRecords
+      summary: Offer a phone's records to a server that was restored from a backup.
+      x-max-body-bytes: 4194304
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OfferRequest' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OfferResponse' }
+        default: { $ref: '#/components/responses/Failure' }
+  /signals:
+    get:
+      operationId: listenToSignals
+      summary: Open a websocket on which each message is a Signal.
+      responses:
+        '101':
+          description: The connection is now a websocket.
         default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
@@ -29,6 +56,9 @@ components:
       properties:
         cursor: { type: string, maxLength: 200, nullable: true, description: 'Opaque. Null starts a first sync.' }
         mutations: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/Mutation' } }
+        databaseId: { type: string, maxLength: 40, description: "Identifies the phone's database. It is the origin of the Signal that this push causes." }
+        today: { type: string, format: date, description: "The phone's date, which selects the working set. Defaults to the server's." }
+        isFullPull: { type: boolean, description: 'Pull every record again, as a phone does after its schema changes.' }
     Mutation:
       type: object
       required: [id, entity, recordId, operation, fields]
@@ -41,6 +71,41 @@ components:
           enum: [create, update, delete]
           description: create carries every phone-owned field, update the changed ones, delete none.
         fields: { type: object, additionalProperties: true }
+        previous:
+          type: object
+          additionalProperties: true
+          description: The record as the phone held it before the mutation. Sent for the records that merge as a unit.
+    Offer:
+      type: object
+      required: [entity, recordId, fields]
+      properties:
+        entity: { $ref: '#/components/schemas/EntityName' }
+        recordId: { type: string, format: uuid }
+        fields: { type: object, additionalProperties: true, nullable: true, description: 'The whole record, or null for a deleted one.' }
+    OfferRequest:
+      type: object
+      required: [cursor, offers]
+      properties:
+        cursor: { type: string, maxLength: 200, description: 'The cursor that got epoch_changed. It tells how recent the offers are.' }
+        offers: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/Offer' } }
+    OfferResponse:
+      type: object
+      required: [refusals]
+      properties:
+        refusals: { type: array, items: { $ref: '#/components/schemas/OfferRefusal' } }
+    OfferRefusal:
+      type: object
+      required: [offerIndex, error]
+      properties:
+        offerIndex: { type: integer }
+        error: { $ref: '#/components/schemas/ErrorBody' }
+    Signal:
+      description: Tells a phone that something changed. It carries no data.
+      type: object
+      required: [topic]
+      properties:
+        topic: { type: string }
+        origin: { type: string, description: 'The databaseId of the push that caused the signal.' }
     Refusal:
       type: object
       required: [mutationId, error]
@@ -71,7 +136,7 @@ components:
         teleconsultation: { type: array, items: { $ref: '#/components/schemas/Teleconsultation' } }
     SyncResponse:
       type: object
-      required: [refusals, records, tombstones, cursor, epoch, hasMore, remainingCount, isWorkingSetComplete, serverTime]
+      required: [refusals, records, tombstones, cursor, hasMore, remainingCount, isWorkingSetComplete, serverTime]
       properties:
         refusals:
           type: array
@@ -80,7 +145,6 @@ components:
         records: { $ref: '#/components/schemas/ChangedRecords' }
         tombstones: { type: array, items: { $ref: '#/components/schemas/Tombstone' } }
         cursor: { type: string }
-        epoch: { type: string, description: 'Changes when the server is restored from a backup.' }
         hasMore: { type: boolean }
         remainingCount: { type: integer, description: 'Estimated number of records left in a first sync.' }
         isWorkingSetComplete: { type: boolean, description: 'False while a first sync still owes records that Today needs.' }

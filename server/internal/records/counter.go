@@ -1,0 +1,42 @@
+package records
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// versionCounter is a nurse's row of version_counters, with the server's epoch.
+type versionCounter struct {
+	Version         int64
+	RestoredVersion int64
+	Epoch           uuid.UUID
+	IsRestored      bool
+}
+
+// lockCounter holds the nurse's lock until the transaction ends.
+func lockCounter(database *gorm.DB, nurseID uuid.UUID) (versionCounter, error) {
+	return queryCounter(database, nurseID, `
+		WITH locked AS (
+			INSERT INTO version_counters (nurse_id) VALUES (?)
+			ON CONFLICT (nurse_id) DO UPDATE SET version = version_counters.version
+			RETURNING version, restored_version
+		)
+		SELECT version, restored_version, epoch, restored_at IS NOT NULL AS is_restored
+		FROM locked, sync_epoch`)
+}
+
+func readCounter(database *gorm.DB, nurseID uuid.UUID) (versionCounter, error) {
+	return queryCounter(database, nurseID, `
+		SELECT coalesce((SELECT version FROM version_counters WHERE nurse_id = ?), 0) AS version, epoch
+		FROM sync_epoch`)
+}
+
+func queryCounter(database *gorm.DB, nurseID uuid.UUID, statement string) (versionCounter, error) {
+	var counter versionCounter
+	if err := database.Raw(statement, nurseID).Scan(&counter).Error; err != nil {
+		return counter, fmt.Errorf("read the version counter: %w", err)
+	}
+	return counter, nil
+}
