@@ -5,6 +5,6 @@ export type CaptureResult =
   | { outcome: 'cancelled' | 'permission_denied' | 'unavailable' };
 
 export interface Camera {
-  /** Returns downscaled JPEG files without location metadata. */
+  /** Returns downscaled JPEG or PNG files without location metadata. */
   capturePhotos(source: PhotoSource, maxCount: number): Promise<CaptureResult>;
 }

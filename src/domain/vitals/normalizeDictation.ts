@@ -54,9 +54,9 @@ const SUBJECT_RULES: RewriteRule[] = [
   [/\b([\d.]+)(?: %)? de (PULSE|SPO2)/g, '$2 $1 OTHER'],
   [/\b([\d.]+) (?:bpm|PULSE (?:par |\/ )?min)/g, 'PULSE $1 '],
   [/(^|, |et )([\d.]+) PULSE(?= ,|$)/g, '$1PULSE $2'],
-  [/\b([\d.]+ °)/g, 'TEMP $1'],
   [/\b([\d.]+ g (?:\/|par) l)/g, 'GLUCOSE $1'],
-  // A percentage after a noun is a concentration, as in "alcool à 70 %".
+  // After another subject these units mean something else: "lit à 40 degrés", "alcool à 70 %".
+  [/(^|[,\d%] |\bet |\b(?:il|elle) (?:est )?a )([\d.]+ °)/g, '$1TEMP $2'],
   [/(^|[,\d°] |et )([\d.]+ %)/g, '$1SPO2 $2'],
 ];
 

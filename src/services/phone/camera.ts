@@ -1,0 +1,49 @@
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import type { Asset, CameraOptions } from 'react-native-image-picker';
+import type { Camera } from '../Camera';
+import { convertUriToPath, deleteIfExists } from './files';
+import { requestPermission } from './permissions';
+
+/** About 170 dots per inch on an A4 page. */
+const MAX_SIDE_PIXELS = 2000;
+
+const OPTIONS: CameraOptions = {
+  mediaType: 'photo',
+  maxWidth: MAX_SIDE_PIXELS,
+  maxHeight: MAX_SIDE_PIXELS,
+  // Below 1, both platforms encode the pixels again and copy no metadata but the orientation.
+  quality: 0.7,
+};
+
+/** The library returns the original file, metadata included, for a GIF on iOS and after a failed resize on Android. */
+function isReencoded({ type, width = 0, height = 0 }: Asset): boolean {
+  const longSide = Math.max(width, height);
+  return type !== 'image/gif' && longSide > 0 && longSide <= MAX_SIDE_PIXELS;
+}
+
+export const camera: Camera = {
+  async capturePhotos(source, maxCount) {
+    // The system's photo picker needs no permission.
+    if (source === 'camera' && !(await requestPermission('camera'))) {
+      return { outcome: 'permission_denied' };
+    }
+    const { didCancel, assets = [] } =
+      source === 'camera'
+        ? await launchCamera(OPTIONS)
+        : await launchImageLibrary({ ...OPTIONS, selectionLimit: maxCount });
+    if (didCancel) {
+      return { outcome: 'cancelled' };
+    }
+
+    const uris = assets.flatMap(asset => asset.uri ?? []);
+    // Before Android 13 the picker ignores selectionLimit.
+    const keptCount = assets.every(isReencoded) ? maxCount : 0;
+    await Promise.all(
+      uris.slice(keptCount).map(convertUriToPath).map(deleteIfExists),
+    );
+    const temporaryUris = uris.slice(0, keptCount);
+    return temporaryUris.length > 0
+      ? { outcome: 'captured', temporaryUris }
+      : { outcome: 'unavailable' };
+  },
+};
