@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createStylesHook, useColors } from '../theme/useColors';
 import { repeatInterruptedToast } from '../utils/toasts';
+import { AppLockGate } from './account/AppLockGate';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { ToastHost } from './ToastHost';
@@ -53,44 +54,46 @@ export function BottomSheet({
       onBackButtonPress={onClose}
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
-      >
-        <View
-          style={[
-            styles.sheet,
-            {
-              marginTop: insets.top + spacing.huge,
-              paddingBottom: insets.bottom + spacing.large,
-            },
-          ]}
+      <AppLockGate>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.container}
         >
-          <Row justify="space-between" style={styles.header}>
-            <Typography variant="screenTitle" role="heading">
-              {title}
-            </Typography>
-            <IconButton
-              glyph={X}
-              label={t('actions.close')}
-              onPress={onClose}
-            />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+          <View
+            style={[
+              styles.sheet,
+              {
+                marginTop: insets.top + spacing.huge,
+                paddingBottom: insets.bottom + spacing.large,
+              },
+            ]}
           >
-            {children}
-          </ScrollView>
-          {Boolean(footer) && (
-            <Column gap="small" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-      <ToastHost />
+            <Row justify="space-between" style={styles.header}>
+              <Typography variant="screenTitle" role="heading">
+                {title}
+              </Typography>
+              <IconButton
+                glyph={X}
+                label={t('actions.close')}
+                onPress={onClose}
+              />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {Boolean(footer) && (
+              <Column gap="small" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </AppLockGate>
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { ChangedRecords, EntityName } from '../api/schema';
 import type { entities } from './entities';
+import type { AccountTables } from './localTables/account';
 import type { ClaimTables } from './localTables/claims';
 import type { PhotoTables } from './localTables/photos';
 import type { SupportTables } from './localTables/support';
@@ -34,6 +35,7 @@ type EntityTables = {
 export interface Tables
   extends
     EntityTables,
+    AccountTables,
     SyncTables,
     PhotoTables,
     TariffTables,
