@@ -29,6 +29,7 @@ interface NoticeProps {
   message: string;
   glyph?: Glyph;
   action?: LabeledAction;
+  secondaryAction?: LabeledAction;
 }
 
 export function Notice({
@@ -37,13 +38,19 @@ export function Notice({
   message,
   glyph = GLYPHS[tone],
   action,
+  secondaryAction,
 }: NoticeProps): ReactElement {
   const backgroundColor = useColors()[getTintRole(tone)];
+  const actions = [action, secondaryAction].filter(item => item !== undefined);
   return (
     <Row
       align="flex-start"
       aria-live="polite"
-      style={[styles.notice, action && styles.withAction, { backgroundColor }]}
+      style={[
+        styles.notice,
+        actions.length > 0 && styles.withAction,
+        { backgroundColor },
+      ]}
     >
       <Icon glyph={glyph} color={tone} />
       <Column gap="none" fill>
@@ -59,17 +66,19 @@ export function Notice({
         >
           {message}
         </Typography>
-        {action && (
-          <Touchable onPress={action.onPress}>
-            <Typography
-              variant="bodyStrong"
-              color={tone}
-              style={styles.actionLabel}
-            >
-              {action.label}
-            </Typography>
-          </Touchable>
-        )}
+        <Row wrap gap="large" style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable key={label} onPress={onPress} style={styles.action}>
+              <Typography
+                variant="bodyStrong"
+                color={tone}
+                style={styles.actionLabel}
+              >
+                {label}
+              </Typography>
+            </Touchable>
+          ))}
+        </Row>
       </Column>
     </Row>
   );
@@ -78,5 +87,7 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { padding: spacing.medium, borderRadius: radii.field },
   withAction: { paddingBottom: 0 },
+  actions: { rowGap: 0 },
+  action: { maxWidth: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 });
