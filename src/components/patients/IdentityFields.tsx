@@ -2,21 +2,19 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { findDuplicatePatient } from '../../database/repositories/patients';
-import { formatSsn } from '../../domain/identifiers/formatSsn';
 import { normalizeIdentifier } from '../../domain/identifiers/normalizeIdentifier';
 import {
-  formatBirthDate,
   insertDateSeparators,
   parseBirthDate,
 } from '../../domain/patients/birthDateText';
 import { useQuery } from '../../hooks/useQuery';
-import type { CardHolder } from '../../services/CardReader';
 import { formatFullName } from '../../utils/names';
 import { Card } from '../Card';
 import { ReadCardButton } from '../cardReader/ReadCardButton';
 import { FormTextField } from '../form/FormFields';
 import { TextField } from '../form/TextField';
 import { Notice } from '../Notice';
+import { fillFromCard } from './fillFromCard';
 import { IDENTIFIER_INPUT_PROPS, NAME_INPUT_PROPS } from './inputProps';
 import type { PatientFormProps } from './PatientFormProps';
 
@@ -72,24 +70,10 @@ export function IdentityFields({
   patientId,
 }: IdentityFieldsProps): ReactElement {
   const { t } = useTranslation('patients');
-  const { control, setFocus, setValue } = form;
-
-  function fillFromCard(holder: CardHolder): void {
-    const options = { shouldDirty: true, shouldValidate: true };
-    setValue('lastName', holder.lastName, options);
-    setValue('firstName', holder.firstName, options);
-    setValue('ssn', formatSsn(holder.ssn), options);
-    if (holder.birthDate !== null) {
-      setValue('birthDate', formatBirthDate(holder.birthDate), options);
-    }
-    if (holder.fundCode !== undefined) {
-      setValue('fundCode', holder.fundCode, options);
-    }
-  }
-
+  const { control, setFocus } = form;
   return (
     <Card gap="large">
-      <ReadCardButton onRead={fillFromCard} />
+      <ReadCardButton onRead={holder => fillFromCard(form, holder)} />
       <FormTextField
         {...NAME_INPUT_PROPS}
         control={control}
