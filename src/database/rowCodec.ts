@@ -13,16 +13,6 @@ interface UntypedDefinition {
 
 const definitions: Record<EntityName, UntypedDefinition> = entities;
 
-function encodeValue(value: unknown, columnType: ColumnType): SqlValue {
-  if (value === null || value === undefined) {
-    return null;
-  }
-  if (columnType === 'json') {
-    return JSON.stringify(value);
-  }
-  return columnType === 'boolean' ? Number(value) : (value as SqlValue);
-}
-
 function decodeValue(value: SqlValue, columnType: ColumnType): unknown {
   if (value === null) {
     return null;
@@ -33,17 +23,20 @@ function decodeValue(value: SqlValue, columnType: ColumnType): unknown {
   return columnType === 'boolean' ? value === 1 : value;
 }
 
-export function encodeRecord<Entity extends EntityName>(
+/** Returns the arguments of insertRows: one value per field, then the derived columns. */
+export function encodeRecords<Entity extends EntityName>(
   entity: Entity,
-  record: RecordOf<Entity>,
-): SqlRow {
-  const definition = definitions[entity];
-  const fields: Fields = record;
-  const row: SqlRow = { ...definition.deriveColumns?.(fields) };
-  for (const [column, columnType] of Object.entries(definition.columns)) {
-    row[column] = encodeValue(fields[column], columnType);
-  }
-  return row;
+  records: readonly RecordOf<Entity>[],
+): { columns: string[]; rows: unknown[][] } {
+  const { columns: columnTypes, deriveColumns } = definitions[entity];
+  const fieldNames = Object.keys(columnTypes);
+  const derivedRows = deriveColumns ? records.map(deriveColumns) : [];
+  const derivedNames = Object.keys(derivedRows[0] ?? {});
+  const rows = records.map((record: Fields, index) => [
+    ...fieldNames.map(name => record[name]),
+    ...derivedNames.map(name => derivedRows[index]?.[name]),
+  ]);
+  return { columns: [...fieldNames, ...derivedNames], rows };
 }
 
 /** Ignores the columns of row that are not fields of the entity, such as joined ones. */
@@ -65,4 +58,27 @@ export function decodeRows<Entity extends EntityName>(
   rows: RowOf<Entity>[],
 ): RecordOf<Entity>[] {
   return rows.map(row => decodeRow(entity, row));
+}
+
+function encodeValue(value: unknown, columnType: ColumnType): SqlValue {
+  if (value === null || value === undefined) {
+    return null;
+  }
+  if (columnType === 'json') {
+    return JSON.stringify(value);
+  }
+  return columnType === 'boolean' ? Number(value) : (value as SqlValue);
+}
+
+export function encodeRecord<Entity extends EntityName>(
+  entity: Entity,
+  record: RecordOf<Entity>,
+): SqlRow {
+  const definition = definitions[entity];
+  const fields: Fields = record;
+  const row: SqlRow = { ...definition.deriveColumns?.(fields) };
+  for (const [column, columnType] of Object.entries(definition.columns)) {
+    row[column] = encodeValue(fields[column], columnType);
+  }
+  return row;
 }

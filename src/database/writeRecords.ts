@@ -1,42 +1,64 @@
 import { dequal } from 'dequal';
-import type { EntityName, Mutation } from '../api/schema';
-import { createId } from '../domain/identifiers/recordIds';
-import { getRecord } from './readRecords';
-import { encodeRecord } from './rowCodec';
+import type { EntityName } from '../api/schema';
+import { appendMutations } from './outbox';
+import { getRecord, listRecordsByIds } from './readRecords';
 import type { RecordOf, WriteTransaction } from './schema';
+import { removeRecords, storeNewRecords, storeRecords } from './storeRecords';
 
-async function appendMutation(
-  transaction: WriteTransaction,
-  entity: EntityName,
-  recordId: string,
-  operation: Mutation['operation'],
-  fields: object,
-): Promise<void> {
-  await transaction
-    .insertInto('outbox')
-    .values({
-      id: createId(),
-      entity,
-      recordId,
-      operation,
-      fields: JSON.stringify(fields),
-    })
-    .execute();
+type Fields = Record<string, unknown>;
+
+/** The server needs such a record whole, to settle a conflict or to recreate it. */
+function isMergedAsUnit(entity: EntityName, record: Fields): boolean {
+  return (
+    (entity === 'invoice' && record.status === 'draft') ||
+    (entity === 'visit' && record.status !== 'planned')
+  );
 }
 
-/** Stores a new record and queues it for the server. */
-export async function insertRecord<Entity extends EntityName>(
+async function appendUpdate(
+  transaction: WriteTransaction,
+  entity: EntityName,
+  stored: Fields & { id: string },
+  fields: Fields,
+): Promise<void> {
+  const needsPrevious =
+    isMergedAsUnit(entity, stored) ||
+    isMergedAsUnit(entity, { ...stored, ...fields });
+  await appendMutations(transaction, [
+    {
+      entity,
+      recordId: stored.id,
+      operation: 'update',
+      fields,
+      previous: needsPrevious ? stored : undefined,
+    },
+  ]);
+}
+
+/** Stores new records and queues them for the server. */
+export async function insertRecords<Entity extends EntityName>(
+  transaction: WriteTransaction,
+  entity: Entity,
+  records: readonly RecordOf<Entity>[],
+): Promise<void> {
+  await storeNewRecords(transaction, entity, records);
+  await appendMutations(
+    transaction,
+    records.map(({ id, ...fields }) => ({
+      entity,
+      recordId: id,
+      operation: 'create',
+      fields,
+    })),
+  );
+}
+
+export function insertRecord<Entity extends EntityName>(
   transaction: WriteTransaction,
   entity: Entity,
   record: RecordOf<Entity>,
 ): Promise<void> {
-  const table: EntityName = entity;
-  const { id, ...fields } = record;
-  await transaction
-    .insertInto(table)
-    .values(encodeRecord(entity, record) as never)
-    .execute();
-  await appendMutation(transaction, entity, id, 'create', fields);
+  return insertRecords(transaction, entity, [record]);
 }
 
 /** Stores the fields of changes that differ, queues them for the server, and returns the updated record. */
@@ -46,9 +68,8 @@ export async function updateRecord<Entity extends EntityName>(
   id: string,
   changes: Partial<RecordOf<Entity>>,
 ): Promise<RecordOf<Entity>> {
-  const table: EntityName = entity;
   const stored = await getRecord(transaction, entity, id);
-  const storedFields: Record<string, unknown> = stored;
+  const storedFields: Fields = stored;
   const changedEntries = Object.entries(changes).filter(
     ([field, value]) =>
       value !== undefined && !dequal(value, storedFields[field]),
@@ -58,21 +79,49 @@ export async function updateRecord<Entity extends EntityName>(
   }
   const changedFields = Object.fromEntries(changedEntries);
   const updated = { ...stored, ...changedFields };
-  await transaction
-    .updateTable(table)
-    .set(encodeRecord(entity, updated))
-    .where('id', '=', id)
-    .execute();
-  await appendMutation(transaction, entity, id, 'update', changedFields);
+  await storeRecords(transaction, entity, [updated]);
+  await appendUpdate(transaction, entity, stored, changedFields);
   return updated;
 }
 
-/** Deletes a record and queues the deletion for the server. */
-export async function deleteRecord(
+/** Queues unchanged fields, so that they win over an edit from another phone that has not been pulled. */
+export async function resendFields<Entity extends EntityName>(
+  transaction: WriteTransaction,
+  entity: Entity,
+  id: string,
+  fieldNames: (keyof RecordOf<Entity>)[],
+): Promise<void> {
+  const stored = await getRecord(transaction, entity, id);
+  const fields = Object.fromEntries(
+    fieldNames.map(name => [name, stored[name]]),
+  );
+  await appendUpdate(transaction, entity, stored, fields);
+}
+
+/** Deletes records and queues the deletions for the server. */
+export async function deleteRecords(
+  transaction: WriteTransaction,
+  entity: EntityName,
+  ids: readonly string[],
+): Promise<void> {
+  const records = await listRecordsByIds(transaction, entity, ids);
+  await removeRecords(transaction, entity, ids);
+  await appendMutations(
+    transaction,
+    records.map(record => ({
+      entity,
+      recordId: record.id,
+      operation: 'delete',
+      fields: {},
+      previous: isMergedAsUnit(entity, record) ? record : undefined,
+    })),
+  );
+}
+
+export function deleteRecord(
   transaction: WriteTransaction,
   entity: EntityName,
   id: string,
 ): Promise<void> {
-  await transaction.deleteFrom(entity).where('id', '=', id).execute();
-  await appendMutation(transaction, entity, id, 'delete', {});
+  return deleteRecords(transaction, entity, [id]);
 }

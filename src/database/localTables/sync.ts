@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { EntityName, Mutation } from '../../api/schema';
+import type { EntityName, Mutation, Tombstone } from '../../api/schema';
 
 export interface SyncTables {
   /** Local writes that the server has not applied yet, oldest first. */
@@ -12,7 +12,13 @@ export interface SyncTables {
     operation: Mutation['operation'];
     /** JSON object of the changed fields. */
     fields: string;
+    /** JSON of the record before the mutation, when it merges as a unit. */
+    previous: string | null;
     /** JSON ErrorBody, set when the server refused the mutation. */
     refusal: string | null;
   };
+  /** Pulled deletions, kept so that a restored server can be told of them. */
+  tombstone: Tombstone;
+  /** One row, which a new database does not share with any other. */
+  databaseIdentity: { id: string };
 }

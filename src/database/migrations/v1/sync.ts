@@ -6,7 +6,16 @@ export const syncStatements: string[] = [
     recordId text not null,
     operation text not null,
     fields text not null,
+    previous text,
     refusal text
   ) strict`,
   'create index outbox_record on outbox (recordId, entity)',
+  'create index outbox_refused on outbox (sequence) where refusal is not null',
+  `create table tombstone (
+    entity text not null,
+    recordId text not null,
+    primary key (entity, recordId)
+  ) strict, without rowid`,
+  'create table databaseIdentity (id text not null) strict',
+  'insert into databaseIdentity values (lower(hex(randomblob(16))))',
 ];

@@ -1,0 +1,33 @@
+import type { Reader } from '../schema';
+import { countUnsentPhotos } from './photos';
+import { countUnsentSupportItems } from './supportTickets';
+
+export interface UnsentCounts {
+  /** Records, photos and messages that are waiting to be sent. */
+  pendingCount: number;
+  /** Records with a change that the server refused. */
+  attentionCount: number;
+}
+
+export async function countUnsentItems(reader: Reader): Promise<UnsentCounts> {
+  const recordCount = reader.fn.count<number>('recordId').distinct();
+  const { pendingCount, attentionCount } = await reader
+    .selectFrom('outbox')
+    .select([
+      recordCount.filterWhere('refusal', 'is', null).as('pendingCount'),
+      recordCount.filterWhere('refusal', 'is not', null).as('attentionCount'),
+    ])
+    .executeTakeFirstOrThrow();
+  const photoCount = await countUnsentPhotos(reader);
+  const supportCount = await countUnsentSupportItems(reader);
+  return {
+    pendingCount: pendingCount + photoCount + supportCount,
+    attentionCount,
+  };
+}
+
+/** Counts what a sign-out would lose. */
+export async function countUnsentWork(reader: Reader): Promise<number> {
+  const { pendingCount, attentionCount } = await countUnsentItems(reader);
+  return pendingCount + attentionCount;
+}

@@ -1,0 +1,39 @@
+import { loadCheckpoint } from './syncCursor';
+import { applyPage, requestPage } from './syncPages';
+import type { SyncPage } from './syncPages';
+import type { SyncContext } from './SyncStep';
+
+/** Bounds how long a claim waits behind the history. */
+const PAGES_PER_RUN = 20;
+
+export async function hasHistoryToPull(context: SyncContext): Promise<boolean> {
+  const checkpoint = await loadCheckpoint(context);
+  return checkpoint !== null && checkpoint.remainingCount > 0;
+}
+
+/** Lets the next request leave, and touches be handled, before a page is stored. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+/** Pulls part of a first sync's history. Each page downloads while the one before it is stored. */
+export async function pullHistory(context: SyncContext): Promise<void> {
+  const checkpoint = await loadCheckpoint(context);
+  if (checkpoint === null || checkpoint.remainingCount === 0) {
+    return;
+  }
+  const pullPage = (cursor: string): Promise<SyncPage> =>
+    requestPage(context, { cursor, mutations: [] });
+  let page: SyncPage | null = await pullPage(checkpoint.cursor);
+  for (let pageCount = 1; page !== null; pageCount += 1) {
+    const nextPage: Promise<SyncPage> | null =
+      page.response.hasMore && pageCount < PAGES_PER_RUN
+        ? pullPage(page.response.cursor)
+        : null;
+    // Its failure is thrown below, once the current page is stored.
+    nextPage?.catch(() => {});
+    await yieldToEventLoop();
+    await applyPage(context, page);
+    page = await nextPage;
+  }
+}
