@@ -1,7 +1,13 @@
 package app
 
-type tariffHandlers struct{}
+import "chevet.fr/server/internal/tariffs"
+
+type tariffHandlers struct{ *tariffs.Handler }
 
 func (app *App) wireTariffs() (tariffHandlers, error) {
-	return tariffHandlers{}, nil
+	store, err := tariffs.NewStore(app.Database)
+	if err != nil {
+		return tariffHandlers{}, err
+	}
+	return tariffHandlers{tariffs.NewHandler(store)}, nil
 }
