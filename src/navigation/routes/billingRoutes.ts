@@ -1,3 +1,5 @@
+import { BillReviewScreen } from '../../screens/billing/BillReviewScreen';
+import { TariffScreen } from '../../screens/billing/TariffScreen';
 import type { ScreenMap } from '../types';
 
 export type BillingRoutes = {
@@ -5,4 +7,7 @@ export type BillingRoutes = {
   Tariff: undefined;
 };
 
-export const billingScreens: Partial<ScreenMap<BillingRoutes>> = {};
+export const billingScreens: ScreenMap<BillingRoutes> = {
+  BillReview: BillReviewScreen,
+  Tariff: TariffScreen,
+};

@@ -1,0 +1,81 @@
+import { dequal } from 'dequal';
+import type { Invoice } from '../../api/schema';
+import { listRecordsByIds } from '../../database/readRecords';
+import {
+  listHouseholdPatientIds,
+  loadDraftFacts,
+} from '../../database/repositories/billingRecords';
+import {
+  listDraftInvoices,
+  listDraftsOnDates,
+} from '../../database/repositories/draftsToRescore';
+import type { Reader } from '../../database/schema';
+import { updateRecord } from '../../database/writeRecords';
+import { getDatePart } from '../../domain/dates';
+import type { LocalDate } from '../../domain/dates';
+import { rebuildDraft } from '../../domain/scoring/draftInvoices';
+import { getCareDate } from '../../domain/scoring/performedTime';
+import type { ActionContext } from '../Action';
+
+export type RescoreScope = { patientId: string } | { date: LocalDate };
+
+/** Stores the lines, shares and identifying data that follow from the current records. */
+export async function refreshDrafts(
+  { transaction }: Pick<ActionContext, 'transaction'>,
+  drafts: Invoice[],
+): Promise<void> {
+  if (drafts.length === 0) {
+    return;
+  }
+  for (const facts of await loadDraftFacts(transaction, drafts)) {
+    const rebuilt = rebuildDraft(facts);
+    if (!dequal(rebuilt, facts.invoice)) {
+      await updateRecord(transaction, 'invoice', rebuilt.id, rebuilt);
+    }
+  }
+}
+
+export async function rescoreDates(
+  context: ActionContext,
+  dates: LocalDate[],
+): Promise<void> {
+  if (dates.length > 0) {
+    await refreshDrafts(
+      context,
+      await listDraftsOnDates(context.transaction, dates),
+    );
+  }
+}
+
+/** Returns the dates that the household's drafts bill, and those they billed before a visit moved. */
+async function listDraftDates(
+  reader: Reader,
+  patientId: string,
+): Promise<LocalDate[]> {
+  const drafts = await listDraftInvoices(
+    reader,
+    await listHouseholdPatientIds(reader, [patientId]),
+  );
+  const visits = await listRecordsByIds(
+    reader,
+    'visit',
+    drafts.flatMap(draft => draft.visitIds),
+  );
+  const lines = drafts.flatMap(draft => draft.lines);
+  return [
+    ...visits.map(getCareDate),
+    ...lines.map(line => getDatePart(line.performedAt)),
+  ];
+}
+
+/** Call after changing a billed fact. The drafts of one day depend on each other, so whole days are rescored. */
+export async function rescoreDrafts(
+  context: ActionContext,
+  scope: RescoreScope,
+): Promise<void> {
+  const dates =
+    'date' in scope
+      ? [scope.date]
+      : await listDraftDates(context.transaction, scope.patientId);
+  await rescoreDates(context, dates);
+}

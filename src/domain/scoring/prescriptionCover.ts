@@ -1,0 +1,45 @@
+import type { PrescribedAct, Prescription, TariffAct } from '../../api/schema';
+import type { LocalDate } from '../dates';
+import { findSuspension, getEndOn } from '../scheduling/carePeriod';
+
+export function isWithinPrescription(
+  prescription: Prescription,
+  date: LocalDate,
+): boolean {
+  return prescription.startOn <= date && date < getEndOn(prescription);
+}
+
+export function isActiveOn(
+  prescription: Prescription,
+  date: LocalDate,
+): boolean {
+  return (
+    isWithinPrescription(prescription, date) &&
+    findSuspension(prescription, date) === null
+  );
+}
+
+function coversAct({ actCode }: PrescribedAct, act: TariffAct): boolean {
+  return actCode === act.code || (act.prescribedWith ?? []).includes(actCode);
+}
+
+/**
+ * Returns the prescription under which act is billed on date. An active one is preferred, so a
+ * prescription recorded after the visit applies. An inactive one is returned for the checks to report.
+ */
+export function findActPrescription(
+  act: TariffAct,
+  linkedPrescriptionId: string | null,
+  prescriptions: Prescription[],
+  date: LocalDate,
+): Prescription | null {
+  const covering = prescriptions.filter(({ acts }) =>
+    acts.some(prescribedAct => coversAct(prescribedAct, act)),
+  );
+  const linked = covering.filter(({ id }) => id === linkedPrescriptionId);
+  const candidates = [...linked, ...covering];
+  const active = candidates.find(prescription =>
+    isActiveOn(prescription, date),
+  );
+  return active ?? (act.requiresPrescription ? candidates[0] : null) ?? null;
+}

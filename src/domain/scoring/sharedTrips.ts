@@ -1,0 +1,115 @@
+import type { InvoiceLine, LineReason } from '../../api/schema';
+import { compareText } from '../compareText';
+import { countMinutesBetween } from '../dates';
+import { groupBy } from '../groupBy';
+import { isOnSchedule } from './performedTime';
+import { canBillTravel } from './travel';
+import type { VisitFacts } from './VisitFacts';
+
+/** The lines of the visits whose billing can no longer change, by visit id. */
+export type FrozenLines = ReadonlyMap<string, InvoiceLine[]>;
+
+const CARRIER_REASONS: LineReason[] = [
+  'home_visit',
+  'dependent_patient_visit',
+  'allowance_limit_reached',
+];
+
+// Planned times count too, because a late validation shifts a performed time by up to two hours.
+function areConsecutive(earlier: VisitFacts, later: VisitFacts): boolean {
+  const { sharedTripGapMinutes } = later.table.travel;
+  const performedGap = countMinutesBetween(
+    earlier.performedAt,
+    later.performedAt,
+  );
+  const plannedGap = Math.abs(
+    countMinutesBetween(earlier.visit.plannedAt, later.visit.plannedAt),
+  );
+  const areOnSchedule = [earlier, later].every(({ visit, performedAt }) =>
+    isOnSchedule(visit.plannedAt, performedAt),
+  );
+  return (
+    performedGap <= sharedTripGapMinutes ||
+    (areOnSchedule && plannedGap <= sharedTripGapMinutes)
+  );
+}
+
+function continuesTrip(trip: VisitFacts[], facts: VisitFacts): boolean {
+  return (
+    trip.some(member => areConsecutive(member, facts)) &&
+    trip.every(member => member.patient.id !== facts.patient.id)
+  );
+}
+
+function splitIntoTrips(householdVisits: VisitFacts[]): VisitFacts[][] {
+  const trips: VisitFacts[][] = [];
+  for (const facts of householdVisits) {
+    const currentTrip = trips[trips.length - 1];
+    if (currentTrip && continuesTrip(currentTrip, facts)) {
+      currentTrip.push(facts);
+    } else {
+      trips.push([facts]);
+    }
+  }
+  return trips;
+}
+
+function canCarryTravel({ visit, patient, acts }: VisitFacts): boolean {
+  const travel =
+    visit.status === 'planned'
+      ? (visit.travel ?? patient.usualTravel)
+      : visit.travel;
+  return (
+    travel !== null &&
+    canBillTravel(
+      acts.map(({ act }) => act),
+      visit.careLocation,
+    )
+  );
+}
+
+// NGAP article 13D: a dependent patient carries the travel if there is one.
+function findCarrier(
+  trip: VisitFacts[],
+  frozenLines: FrozenLines,
+): VisitFacts | undefined {
+  const frozenCarrier = trip.find(({ visit }) =>
+    frozenLines
+      .get(visit.id)
+      ?.some(line => CARRIER_REASONS.includes(line.reason)),
+  );
+  const candidates = trip
+    .filter(facts => !frozenLines.has(facts.visit.id) && canCarryTravel(facts))
+    .sort(
+      ({ visit: left }, { visit: right }) =>
+        compareText(left.plannedAt, right.plannedAt) ||
+        compareText(left.patientId, right.patientId),
+    );
+  return (
+    frozenCarrier ??
+    candidates.find(facts => facts.isDailyFeeDay) ??
+    candidates[0]
+  );
+}
+
+/**
+ * Returns the ids of the visits whose trip another visit bills. dayVisits is in time order, and
+ * includes the visits not validated yet, so that the order of validation decides nothing.
+ */
+export function findSharedTripVisitIds(
+  dayVisits: VisitFacts[],
+  frozenLines: FrozenLines,
+): Set<string> {
+  const householdVisits = dayVisits.filter(
+    ({ patient, visit }) =>
+      patient.householdId !== null && visit.careLocation === 'home',
+  );
+  const trips = [
+    ...groupBy(householdVisits, facts => facts.patient.householdId).values(),
+  ].flatMap(splitIntoTrips);
+  const sharingVisits = trips.flatMap(trip => {
+    const carrier = findCarrier(trip, frozenLines);
+    return carrier ? trip.filter(facts => facts !== carrier) : [];
+  });
+  return new Set(sharingVisits.map(facts => facts.visit.id));
+}
