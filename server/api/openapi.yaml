@@ -72,7 +72,7 @@ paths:
   /auth/sessions:
     get:
       operationId: listSessions
-      summary: List the open sessions, most recently used first.
+      summary: List the open sessions. This one comes first, then the most recently used.
       responses:
         "200":
           description: Success.

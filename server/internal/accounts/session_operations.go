@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/apierror"
@@ -27,7 +29,8 @@ func (handler *Handler) RenewSession(ctx context.Context, _ api.RenewSessionRequ
 func (handler *Handler) ListSessions(ctx context.Context, _ api.ListSessionsRequestObject) (api.ListSessionsResponseObject, error) {
 	principal := identity.GetPrincipal(ctx)
 	var sessions []session
-	err := handler.database.WithContext(ctx).Where("nurse_id = ? AND expires_at > now()", principal.ID).Order("last_seen_at DESC").Find(&sessions).Error
+	err := handler.database.WithContext(ctx).Where("nurse_id = ? AND expires_at > now()", principal.ID).
+		Order(clause.OrderBy{Expression: gorm.Expr("id = ? DESC, last_seen_at DESC", principal.SessionID)}).Find(&sessions).Error
 	if err != nil {
 		return nil, fmt.Errorf("list the sessions of nurse %s: %w", principal.ID, err)
 	}

@@ -96,8 +96,8 @@ func (app *App) serveMetrics(ctx context.Context) error {
 }
 
 func (app *App) drainRequests(ctx context.Context, server *http.Server) error {
-	app.Logger.Info("draining")
 	app.isDraining.Store(true)
+	app.Logger.Info("draining")
 	// The load balancer needs this time to see the failing readiness probe.
 	time.Sleep(app.Config.ShutdownDelay)
 

@@ -28,7 +28,7 @@ func (app *App) wireAccounts() (accountHandlers, error) {
 	}
 	app.authenticators["nurseToken"] = handler.AuthenticateNurse
 	jobs.HandleTask(app.Jobs, accounts.ResetMailTask, handler.SendResetMail)
-	app.Jobs.Schedule("accounts:enqueue_due_reset_mails", 30*time.Second, handler.EnqueueDueResetMails)
+	app.Jobs.Schedule("accounts:enqueue_due_reset_mails", 5*time.Second, handler.EnqueueDueResetMails)
 	app.Jobs.Schedule("accounts:delete_expired", time.Hour, handler.DeleteExpired)
 	return accountHandlers{handler}, nil
 }

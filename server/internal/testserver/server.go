@@ -9,12 +9,18 @@ import (
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"chevet.fr/server/internal/app"
 	"chevet.fr/server/internal/config"
+)
+
+const (
+	waitTimeout      = time.Minute
+	waitPollInterval = 20 * time.Millisecond
 )
 
 // Server is one running instance.
@@ -87,6 +93,22 @@ func (server *Server) RunCommand(t testing.TB, stdin string, args ...string) (st
 	err = instance.RunCommand(t.Context(), args, strings.NewReader(stdin), &stdout)
 	require.NoError(t, instance.Close())
 	return stdout.String(), err
+}
+
+// RunSQL executes a statement on the server's database.
+func (server *Server) RunSQL(t testing.TB, statement string, values ...any) {
+	t.Helper()
+	require.NoError(t, server.App.Database.Exec(statement, values...).Error)
+}
+
+// WaitUntil polls isMet, with a timeout that is generous enough for a loaded machine.
+func WaitUntil(t testing.TB, description string, isMet func() bool) {
+	t.Helper()
+	deadline := time.Now().Add(waitTimeout)
+	for !isMet() {
+		require.True(t, time.Now().Before(deadline), "timed out waiting until %s", description)
+		time.Sleep(waitPollInterval)
+	}
 }
 
 // ReadLog returns everything that the instance has logged.

@@ -54,6 +54,10 @@ func describeSchemaError(err error) *apierror.Error {
 	if !isSchemaError {
 		return apierror.InvalidField("", "value does not match its schema")
 	}
+	// The error of an allOf wraps that of the part, which has the whole path.
+	if _, hasCause := errors.AsType[*openapi3.SchemaError](schemaError.Origin); hasCause {
+		return describeSchemaError(schemaError.Origin)
+	}
 	return apierror.InvalidField(strings.Join(schemaError.JSONPointer(), "."), schemaError.Reason)
 }
 
