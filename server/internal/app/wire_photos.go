@@ -1,7 +1,23 @@
 package app
 
-type photoHandlers struct{}
+import (
+	"time"
+
+	"chevet.fr/server/internal/config"
+	"chevet.fr/server/internal/photos"
+)
+
+type photoHandlers struct{ *photos.Handler }
 
 func (app *App) wirePhotos() (photoHandlers, error) {
-	return photoHandlers{}, nil
+	settings, err := config.Parse[photos.Settings](app.environment)
+	if err != nil {
+		return photoHandlers{}, err
+	}
+	store, err := photos.NewStore(settings, app.Database, app.Records, app.Logger)
+	if err != nil {
+		return photoHandlers{}, err
+	}
+	app.Jobs.Schedule("photos:run_pending_cleanups", 10*time.Minute, store.RunPendingCleanups)
+	return photoHandlers{photos.NewHandler(store)}, nil
 }
