@@ -2,6 +2,7 @@ import type {
   Patient,
   PrescribedAct,
   Prescription,
+  Treatment,
 } from '../../src/api/schema';
 import { createId } from '../../src/domain/identifiers/recordIds';
 
@@ -50,6 +51,18 @@ export function buildPrescribedAct(
     times,
     weekdays: [1, 2, 3, 4, 5, 6, 7],
     intervalDays: null,
+    ...overrides,
+  };
+}
+
+export function buildTreatment(overrides: Partial<Treatment> = {}): Treatment {
+  return {
+    id: createId(),
+    drug: 'Lovenox',
+    dose: '4000 UI',
+    schedule: 'Une fois par jour',
+    times: [],
+    endOn: '2027-01-17',
     ...overrides,
   };
 }

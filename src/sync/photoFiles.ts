@@ -1,3 +1,4 @@
+import { formatAuthorization } from '../api/createApiClient';
 import type { PhotoReference } from '../database/repositories/photos';
 import type { Tables } from '../database/schema';
 import { createId } from '../domain/identifiers/recordIds';
@@ -17,7 +18,9 @@ export function createPhotoTransfer(
     photoId,
     url: `${services.transport.serverUrl}/prescriptions/${prescriptionId}/photos/${photoId}`,
     headers: {
-      Authorization: `Bearer ${authStore.getState().session?.token ?? ''}`,
+      Authorization: formatAuthorization(
+        authStore.getState().session?.token ?? '',
+      ),
     },
   };
 }

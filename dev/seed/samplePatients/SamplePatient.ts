@@ -3,7 +3,7 @@ import type {
   PrescribedAct,
   Prescription,
   Treatment,
-} from '../../src/api/schema';
+} from '../../../src/api/schema';
 import type { PRESCRIBERS, TOWNS } from './sampleArea';
 
 export interface SamplePrescription extends Partial<

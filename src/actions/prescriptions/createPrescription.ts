@@ -1,6 +1,7 @@
 import type { Prescription } from '../../api/schema';
 import { insertRecord } from '../../database/writeRecords';
 import type { ActionContext } from '../Action';
+import { rescoreDrafts } from '../billing/rescoreDrafts';
 import { queuePhotoUploads } from '../photos/queuePhotoUploads';
 import { replanVisits } from './replanVisits';
 
@@ -13,4 +14,5 @@ export async function createPrescription(
   await insertRecord(context.transaction, 'prescription', prescription);
   await queuePhotoUploads(context, id, photoIds);
   await replanVisits(context, patientId, startOn);
+  await rescoreDrafts(context, { patientId });
 }

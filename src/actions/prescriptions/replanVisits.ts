@@ -1,8 +1,8 @@
 import { listSlotVisits } from '../../database/repositories/patientVisits';
 import { listPrescriptions } from '../../database/repositories/prescriptions';
 import {
-  deleteRecord,
-  insertRecord,
+  deleteRecords,
+  insertRecords,
   updateRecord,
 } from '../../database/writeRecords';
 import { toLocalDate } from '../../domain/dates';
@@ -36,15 +36,11 @@ export async function applyVisitPlan(
     });
   }
 
-  for (const visit of createdVisits) {
-    await insertRecord(transaction, 'visit', visit);
-  }
+  await insertRecords(transaction, 'visit', createdVisits);
   for (const { id, ...care } of updatedVisits) {
     await updateRecord(transaction, 'visit', id, care);
   }
-  for (const visitId of deletedVisitIds) {
-    await deleteRecord(transaction, 'visit', visitId);
-  }
+  await deleteRecords(transaction, 'visit', deletedVisitIds);
   return savedVisits.length + deletedVisitIds.length;
 }
 

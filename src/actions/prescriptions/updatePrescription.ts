@@ -2,6 +2,7 @@ import type { Prescription } from '../../api/schema';
 import { getRecord } from '../../database/readRecords';
 import { updateRecord } from '../../database/writeRecords';
 import type { ActionContext } from '../Action';
+import { rescoreDrafts } from '../billing/rescoreDrafts';
 import { queuePhotoUploads } from '../photos/queuePhotoUploads';
 import { replanVisits } from './replanVisits';
 
@@ -23,4 +24,5 @@ export async function updatePrescription(
   await queuePhotoUploads(context, prescriptionId, addedPhotoIds);
   const fromDate = startOn < previous.startOn ? startOn : previous.startOn;
   await replanVisits(context, patientId, fromDate);
+  await rescoreDrafts(context, { patientId });
 }

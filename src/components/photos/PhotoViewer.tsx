@@ -11,6 +11,7 @@ import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useColors';
+import { AppLockGate } from '../account/AppLockGate';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
@@ -46,72 +47,77 @@ export function PhotoViewer({
 
   return (
     <Modal statusBarTranslucent animationType="fade" onRequestClose={onClose}>
-      <StatusBar barStyle="light-content" />
-      <View
-        style={[
-          styles.viewer,
-          { paddingTop: insets.top, paddingBottom: insets.bottom },
-        ]}
-      >
-        <Row style={styles.bar}>
-          <IconButton
-            glyph={X}
-            label={t('common:actions.close')}
-            onPress={onClose}
-          />
-          <Column fill>
-            <Typography variant="cardTitle" color="onBackdrop" role="heading">
-              {t('photos.page', { number: index + 1, total: photoIds.length })}
-            </Typography>
-          </Column>
-          {onRemove && (
+      <AppLockGate>
+        <StatusBar barStyle="light-content" />
+        <View
+          style={[
+            styles.viewer,
+            { paddingTop: insets.top, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Row style={styles.bar}>
             <IconButton
-              glyph={Trash}
-              color="blocking"
-              label={t('photos.remove')}
-              onPress={() => setIsConfirmingRemoval(true)}
+              glyph={X}
+              label={t('common:actions.close')}
+              onPress={onClose}
             />
-          )}
-        </Row>
-        <PhotoPage
-          key={photoId}
-          prescriptionId={prescriptionId}
-          photoId={photoId}
-          isZoomed={isZoomed}
-        />
-        <Row justify="space-between" style={styles.bar}>
-          <IconButton
-            glyph={ChevronLeft}
-            label={t('photos.previous')}
-            isDisabled={index === 0}
-            onPress={() => onIndexChange(index - 1)}
+            <Column fill>
+              <Typography variant="cardTitle" color="onBackdrop" role="heading">
+                {t('photos.page', {
+                  number: index + 1,
+                  total: photoIds.length,
+                })}
+              </Typography>
+            </Column>
+            {onRemove && (
+              <IconButton
+                glyph={Trash}
+                color="blocking"
+                label={t('photos.remove')}
+                onPress={() => setIsConfirmingRemoval(true)}
+              />
+            )}
+          </Row>
+          <PhotoPage
+            key={photoId}
+            prescriptionId={prescriptionId}
+            photoId={photoId}
+            isZoomed={isZoomed}
           />
-          <IconButton
-            glyph={isZoomed ? ZoomOut : ZoomIn}
-            label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
-            onPress={() => setIsZoomed(!isZoomed)}
+          <Row justify="space-between" style={styles.bar}>
+            <IconButton
+              glyph={ChevronLeft}
+              label={t('photos.previous')}
+              isDisabled={index === 0}
+              onPress={() => onIndexChange(index - 1)}
+            />
+            <IconButton
+              glyph={isZoomed ? ZoomOut : ZoomIn}
+              label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
+              onPress={() => setIsZoomed(!isZoomed)}
+            />
+            <IconButton
+              glyph={ChevronRight}
+              label={t('photos.next')}
+              isDisabled={index === photoIds.length - 1}
+              onPress={() => onIndexChange(index + 1)}
+            />
+          </Row>
+        </View>
+        {isConfirmingRemoval && (
+          <ConfirmSheet
+            title={t('photos.removeTitle')}
+            message={t('photos.removeMessage')}
+            confirmLabel={t('common:actions.delete')}
+            isDestructive
+            onConfirm={() => {
+              onClose();
+              onRemove?.(photoId);
+            }}
+            onClose={() => setIsConfirmingRemoval(false)}
           />
-          <IconButton
-            glyph={ChevronRight}
-            label={t('photos.next')}
-            isDisabled={index === photoIds.length - 1}
-            onPress={() => onIndexChange(index + 1)}
-          />
-        </Row>
-      </View>
-      {isConfirmingRemoval && (
-        <ConfirmSheet
-          title={t('photos.removeTitle')}
-          message={t('photos.removeMessage')}
-          confirmLabel={t('common:actions.delete')}
-          isDestructive
-          onConfirm={() => {
-            onClose();
-            onRemove?.(photoId);
-          }}
-          onClose={() => setIsConfirmingRemoval(false)}
-        />
-      )}
+        )}
+      </AppLockGate>
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
-import type { Visit } from '../../api/schema';
+import { sql } from 'kysely';
+import type { Prescription, Visit } from '../../api/schema';
 import type { LocalDate } from '../../domain/dates';
 import type { SlotVisit } from '../../domain/scheduling/assignOccurrences';
 import { decodeRow, decodeRows } from '../rowCodec';
@@ -35,4 +36,43 @@ export async function findNextVisit(
     .limit(1)
     .executeTakeFirst();
   return row ? decodeRow('visit', row) : null;
+}
+
+/** Returns a patient's validated and skipped visits, latest first. */
+export async function listVisitHistory(
+  reader: Reader,
+  patientId: string,
+  limit: number,
+): Promise<Visit[]> {
+  const rows = await reader
+    .selectFrom('visit')
+    .selectAll()
+    .where('patientId', '=', patientId)
+    .where('status', 'not in', ['planned', 'done'])
+    .orderBy('plannedAt', 'desc')
+    .limit(limit)
+    .execute();
+  return decodeRows('visit', rows);
+}
+
+/** Tells whether an act of prescription was performed, on fromDate or later if that is given. */
+export async function hasRecordedCare(
+  reader: Reader,
+  { id, patientId }: Pick<Prescription, 'id' | 'patientId'>,
+  fromDate: LocalDate = '',
+): Promise<boolean> {
+  const visit = await reader
+    .selectFrom('visit')
+    .select('id')
+    .where('patientId', '=', patientId)
+    .where('status', '!=', 'skipped')
+    .where(builder =>
+      builder(builder.fn.coalesce('performedAt', 'plannedAt'), '>=', fromDate),
+    )
+    .where(
+      sql<boolean>`${id} in (select value ->> 'prescriptionId' from json_each(performedActs))`,
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return visit !== undefined;
 }

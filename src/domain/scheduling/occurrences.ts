@@ -1,6 +1,7 @@
 import type { CareLocation, Prescription, VisitAct } from '../../api/schema';
 import { addLocalDays, joinDateAndTime } from '../dates';
 import type { LocalDate, LocalDateTime } from '../dates';
+import { groupBy } from '../groupBy';
 import { getEndOn, listDueActs } from './carePeriod';
 
 /** One prescribed act at one time. */
@@ -19,7 +20,12 @@ export function listOccurrences(
   const endOn = getEndOn(prescription);
   const occurrences: Occurrence[] = [];
   for (let date = firstDate; date < endOn; date = addLocalDays(date, 1)) {
-    for (const { actCode, times } of listDueActs(prescription, date)) {
+    // Acts of one code stay together, so a visit's order does not depend on which of them it holds.
+    const actsByCode = groupBy(
+      listDueActs(prescription, date),
+      act => act.actCode,
+    );
+    for (const { actCode, times } of [...actsByCode.values()].flat()) {
       for (const time of times) {
         const slotAt = joinDateAndTime(date, time);
         occurrences.push({ actCode, prescriptionId, slotAt, careLocation });
