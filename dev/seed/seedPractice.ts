@@ -1,0 +1,25 @@
+import { toLocalDateTime, getDatePart } from '../../src/domain/dates';
+import type { LocalDateTime } from '../../src/domain/dates';
+import { signUpNurse } from '../node/signUpNurse';
+import type { TestNurse } from '../node/signUpNurse';
+import { startHeadlessApp } from '../node/startHeadlessApp';
+import type { Backend } from '../stack/startBackend';
+import { seedPatients } from './seedPatients';
+import { TEST_LOGIN } from './testLogin';
+
+/** Creates the test login and her practice, through the app's own actions and the public API. */
+export async function seedPractice(
+  backend: Backend,
+  now: LocalDateTime = toLocalDateTime(new Date()),
+): Promise<TestNurse> {
+  const today = getDatePart(now);
+  const nurse = await signUpNurse(backend.url, TEST_LOGIN);
+  const app = await startHeadlessApp(nurse, { now });
+  try {
+    await seedPatients(app.runtime, today);
+    await app.runtime.sync.synchronize();
+  } finally {
+    await app.runtime.close();
+  }
+  return nurse;
+}
