@@ -25,7 +25,7 @@ paths:
           description: The claim was accepted, or rejected for every payer that it bills.
           content:
             application/json:
-              schema: { $ref: 'openapi.yaml#/components/schemas/SendReply' }
+              schema: { $ref: '#/components/schemas/SendReply' }
         '422':
           description: The key was first used with other content.
   /events:
@@ -55,7 +55,7 @@ paths:
           description: The rights.
           content:
             application/json:
-              schema: { $ref: 'openapi.yaml#/components/schemas/Eligibility' }
+              schema: { $ref: '#/components/schemas/Eligibility' }
   /nurses/{nurseId}/numbers:
     get:
       operationId: listReceivedNumbers
@@ -68,7 +68,7 @@ paths:
           description: Each number once.
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/ReceivedNumber' } }
+              schema: { $ref: '#/components/schemas/ReceivedNumbers' }
 components:
   securitySchemes:
     gatewayToken: { type: http, scheme: bearer, description: GATEWAY_TOKEN }
@@ -90,6 +90,8 @@ components:
         patient: { $ref: 'openapi.yaml#/components/schemas/InvoicePatient' }
         prescriptions: { type: array, items: { $ref: 'openapi.yaml#/components/schemas/InvoicePrescription' } }
         lines: { type: array, items: { $ref: 'openapi.yaml#/components/schemas/InvoiceLine' } }
+    SendReply: { $ref: 'openapi.yaml#/components/schemas/SendReply' }
+    Eligibility: { $ref: 'openapi.yaml#/components/schemas/Eligibility' }
     Insurer: { type: string, enum: [fund, complementary] }
     Share:
       type: object
@@ -105,26 +107,29 @@ components:
         cursor: { type: string }
         hasMore: { type: boolean }
     Event:
-      description: A remittance event has remittance. The other types have number and revision.
       type: object
       required: [id, type, nurseId, payer, occurredAt]
+      oneOf:
+        - { properties: { type: { enum: [acknowledged] } }, required: [number, revision] }
+        - { properties: { type: { enum: [rejected] } }, required: [number, revision, rejectCode] }
+        - { properties: { type: { enum: [remittance] } }, required: [remittance] }
       properties:
         id: { type: string, format: uuid }
         type: { type: string, enum: [acknowledged, rejected, remittance] }
         nurseId: { type: string, format: uuid }
         payer: { $ref: '#/components/schemas/Insurer' }
         occurredAt: { type: string, format: date-time }
-        number: { type: integer }
-        revision: { type: integer }
-        rejectCode: { type: string }
-        rejectText: { type: string }
+        number: { type: integer, minimum: 1, maximum: 100000000 }
+        revision: { type: integer, minimum: 1, maximum: 1000 }
+        rejectCode: { type: string, minLength: 1, maxLength: 40 }
+        rejectText: { type: string, maxLength: 500 }
         remittance: { $ref: '#/components/schemas/Remittance' }
     Remittance:
       description: One bank transfer. The part of amountCents that no item explains is kept as unmatched money.
       type: object
       required: [reference, paidOn, amountCents, items]
       properties:
-        reference: { type: string }
+        reference: { type: string, maxLength: 100 }
         paidOn: { type: string, format: date }
         amountCents: { type: integer, minimum: -100000000, maximum: 100000000 }
         items: { type: array, items: { $ref: '#/components/schemas/RemittanceItem' } }
@@ -135,6 +140,7 @@ components:
         number: { type: integer, minimum: 1, maximum: 100000000 }
         revision: { type: integer, minimum: 1, maximum: 1000 }
         amountCents: { type: integer, minimum: -100000000, maximum: 100000000, description: 'Negative for a recovery.' }
+    ReceivedNumbers: { type: array, items: { $ref: '#/components/schemas/ReceivedNumber' } }
     ReceivedNumber:
       type: object
       required: [number, invoiceId]

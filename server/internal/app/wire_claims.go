@@ -1,7 +1,20 @@
 package app
 
-type claimHandlers struct{}
+import (
+	"chevet.fr/server/internal/claims"
+	"chevet.fr/server/internal/config"
+)
+
+type claimHandlers struct{ *claims.Handler }
 
 func (app *App) wireClaims() (claimHandlers, error) {
-	return claimHandlers{}, nil
+	settings, err := config.Parse[claims.Settings](app.environment)
+	if err != nil {
+		return claimHandlers{}, err
+	}
+	service, err := claims.NewService(settings, app.Database, app.Records, app.Jobs, app.Logger)
+	if err != nil {
+		return claimHandlers{}, err
+	}
+	return claimHandlers{claims.NewHandler(service, app.Limiter)}, nil
 }
