@@ -1,7 +1,8 @@
 import type { Invoice } from '../../api/schema';
+import { computeInsurerBalances, sumDueCents } from '../../domain/claims/balances';
 import type { EntityDefinition } from '../EntityDefinition';
 
-export const invoiceEntity: EntityDefinition<Invoice> = {
+export const invoiceEntity: EntityDefinition<Invoice, { insurerDueCents: number }> = {
   columns: {
     id: 'text',
     patientId: 'text',
@@ -29,4 +30,5 @@ export const invoiceEntity: EntityDefinition<Invoice> = {
     paidCents: 'number',
     paidOn: 'text',
   },
+  deriveColumns: invoice => ({ insurerDueCents: sumDueCents(computeInsurerBalances(invoice)) }),
 };

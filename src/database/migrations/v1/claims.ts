@@ -1,3 +1,5 @@
+import { claimTotalsStatements } from './claimTotals';
+
 export const claimsStatements: string[] = [
   `create table invoice (
     id text primary key,
@@ -24,12 +26,15 @@ export const claimsStatements: string[] = [
     rejections text not null,
     events text not null,
     paidCents integer not null,
-    paidOn text
+    paidOn text,
+    insurerDueCents integer not null
   ) strict`,
-  'create index invoice_status on invoice (status, careDate)',
+  'create index invoice_status on invoice (status, careDate, createdAt)',
   'create index invoice_patientId on invoice (patientId, careDate)',
   'create index invoice_careDate on invoice (careDate)',
   'create index invoice_number on invoice (number)',
+  `create index invoice_paperSheet on invoice (careDate)
+    where mode = 'degraded' and paperSheetSentOn is null and number is not null`,
   `create table remittance (
     id text primary key,
     payer text not null,
@@ -49,7 +54,8 @@ export const claimsStatements: string[] = [
     amountCents integer not null,
     paidOn text not null
   ) strict`,
-  'create index payment_invoiceId on payment (invoiceId)',
+  'create index payment_invoiceId on payment (invoiceId, paidOn)',
   'create index payment_remittanceId on payment (remittanceId)',
   'create index payment_paidOn on payment (paidOn)',
+  ...claimTotalsStatements,
 ];
