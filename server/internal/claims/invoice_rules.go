@@ -59,6 +59,10 @@ func checkTransition(stored, proposed invoice) error {
 
 // keepFrozenRevision reduces a change of a queued revision to paperSheetSentOn, the one field that stays editable.
 func keepFrozenRevision(change *records.Change, stored, proposed invoice) error {
+	if proposed.Status == api.InvoiceStatusDraft {
+		// Another phone reopened and queued this revision first.
+		return records.ErrDiscard
+	}
 	if !proposed.hasSameContent(stored) {
 		return refuseFrozenRevision(proposed)
 	}
