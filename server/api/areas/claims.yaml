@@ -4,7 +4,14 @@ paths:
       operationId: listInvoices
       summary: List the invoices that changed after a cursor.
       parameters:
-        - { name: since, in: query, description: 'A cursor from this operation or from /sync. Absent for the first page.', allowEmptyValue: true, schema: { type: string, maxLength: 200 }, x-go-type-skip-optional-pointer: true }
+        - {
+            name: since,
+            in: query,
+            description: 'A cursor from this operation or from /sync. Absent for the first page.',
+            allowEmptyValue: true,
+            schema: { type: string, maxLength: 200 },
+            x-go-type-skip-optional-pointer: true,
+          }
       responses:
         '200':
           description: Success.

@@ -35,6 +35,8 @@ func startFixture(t *testing.T, overrides config.Environment) fixture {
 
 func (f fixture) addNurse() fixture {
 	f.nurse = f.server.SignUpNurse(f.t)
+	patient := records.Fields{"id": patientID, "isPalliative": false, "address": "", "createdAt": "2027-01-08T08:00:00.000Z"}
+	require.Empty(f.t, f.pushRecord("patient", billedPatient.With(patient)))
 	return f
 }
 
@@ -47,6 +49,8 @@ func waitUntil(t *testing.T, isMet func() bool) {
 	}
 }
 
+const patientID = "5b0e4f0c-7a43-4d0b-9c57-0d6f1f6b2a11"
+
 var billedPatient = records.Fields{
 	"lastName": "Martin", "firstName": "Jeanne", "birthDate": "1948-03-12", "birthRank": 1, "ssn": "248036912304549", "insuredName": nil,
 	"fundCode": "016910000", "fundScheme": "general", "complementaryId": "75500017", "memberNo": "A1", "fullExemption": false,
@@ -55,7 +59,7 @@ var billedPatient = records.Fields{
 func buildLine(visitID uuid.UUID, amountCents int) records.Fields {
 	return records.Fields{
 		"visitId": visitID, "performedAt": "2027-01-08T09:00", "prescriptionId": nil, "kind": "act", "actCode": "injection", "letterKey": "AMI",
-		"coefficient": 1, "unitRateCents": amountCents, "percent": 100, "rank": 1, "amountCents": amountCents, "reason": "only_act", "fundRatePercent": 60,
+		"coefficient": 1, "unitRateCents": amountCents, "percent": 100, "rank": 1, "amountCents": amountCents,
 	}
 }
 
@@ -70,7 +74,7 @@ func buildAmounts(visitID uuid.UUID, totalCents int) records.Fields {
 // buildInvoice returns a queued invoice of 1000 cents.
 func buildInvoice(overrides records.Fields) records.Fields {
 	return buildAmounts(uuid.New(), 1000).With(records.Fields{
-		"id": uuid.NewString(), "patientId": uuid.NewString(), "careDate": "2027-01-08", "revision": 1, "status": "queued", "mode": "card",
+		"id": uuid.NewString(), "patientId": patientID, "careDate": "2027-01-08", "revision": 1, "status": "queued", "mode": "card",
 		"billsRemainderToPatient": false, "patient": billedPatient, "prescriptions": []any{}, "createdAt": "2027-01-08T08:00:00.000Z",
 	}).With(overrides)
 }

@@ -1,8 +1,14 @@
 import type { Invoice } from '../../api/schema';
-import { computeInsurerBalances, sumDueCents } from '../../domain/claims/balances';
+import {
+  computeInsurerBalances,
+  sumDueCents,
+} from '../../domain/claims/balances';
 import type { EntityDefinition } from '../EntityDefinition';
 
-export const invoiceEntity: EntityDefinition<Invoice, { insurerDueCents: number }> = {
+export const invoiceEntity: EntityDefinition<
+  Invoice,
+  { insurerDueCents: number }
+> = {
   columns: {
     id: 'text',
     patientId: 'text',
@@ -30,5 +36,7 @@ export const invoiceEntity: EntityDefinition<Invoice, { insurerDueCents: number 
     paidCents: 'number',
     paidOn: 'text',
   },
-  deriveColumns: invoice => ({ insurerDueCents: sumDueCents(computeInsurerBalances(invoice)) }),
+  deriveColumns: invoice => ({
+    insurerDueCents: sumDueCents(computeInsurerBalances(invoice)),
+  }),
 };

@@ -14,7 +14,10 @@ export interface ClaimDetail {
   canOpenPatient: boolean;
 }
 
-export async function getClaimDetail(reader: Reader, invoiceId: string): Promise<ClaimDetail> {
+export async function getClaimDetail(
+  reader: Reader,
+  invoiceId: string,
+): Promise<ClaimDetail> {
   const invoice = await getRecord(reader, 'invoice', invoiceId);
   const paymentRows = await reader
     .selectFrom('payment')
@@ -28,7 +31,11 @@ export async function getClaimDetail(reader: Reader, invoiceId: string): Promise
   return {
     claim: { ...invoice, patientPaidCents: sumAmounts(paymentRows) },
     patientPayments: decodeRows('payment', paymentRows),
-    prescriptions: await listRecordsByIds(reader, 'prescription', prescriptionIds),
+    prescriptions: await listRecordsByIds(
+      reader,
+      'prescription',
+      prescriptionIds,
+    ),
     canOpenPatient: patient?.deletedAt === null,
   };
 }

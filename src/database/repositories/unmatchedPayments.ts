@@ -8,7 +8,11 @@ export interface UnmatchedPayment extends Payment {
 }
 
 /** Money received that matches no invoice, most recent first. */
-export async function listUnmatchedPayments(reader: Reader, _filter: null, limit: number): Promise<UnmatchedPayment[]> {
+export async function listUnmatchedPayments(
+  reader: Reader,
+  _filter: null,
+  limit: number,
+): Promise<UnmatchedPayment[]> {
   const rows = await reader
     .selectFrom('payment')
     .leftJoin('remittance', 'remittance.id', 'payment.remittanceId')
@@ -18,10 +22,15 @@ export async function listUnmatchedPayments(reader: Reader, _filter: null, limit
     .orderBy('payment.paidOn', 'desc')
     .limit(limit)
     .execute();
-  return rows.map(row => ({ ...decodeRow('payment', row), reference: row.reference }));
+  return rows.map(row => ({
+    ...decodeRow('payment', row),
+    reference: row.reference,
+  }));
 }
 
-export function sumUnmatchedPayments(reader: Reader): Promise<{ paymentCount: number; totalCents: number }> {
+export function sumUnmatchedPayments(
+  reader: Reader,
+): Promise<{ paymentCount: number; totalCents: number }> {
   return reader
     .selectFrom('payment')
     .select(({ fn, lit }) => [

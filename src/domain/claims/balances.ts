@@ -19,33 +19,66 @@ export function sumAmounts(items: { amountCents: number | null }[]): number {
 
 /** A recovery is a transfer with a negative amount. */
 export function listTransfers(invoice: Invoice, payer: Payer): InvoiceEvent[] {
-  return invoice.events.filter(event => event.type === 'paid' && event.payer === payer);
+  return invoice.events.filter(
+    event => event.type === 'paid' && event.payer === payer,
+  );
 }
 
-function createBalance(payer: Payer, expectedCents: number, receivedCents: number): PayerBalance {
-  return { payer, expectedCents, receivedCents, outstandingCents: expectedCents - receivedCents };
+function createBalance(
+  payer: Payer,
+  expectedCents: number,
+  receivedCents: number,
+): PayerBalance {
+  return {
+    payer,
+    expectedCents,
+    receivedCents,
+    outstandingCents: expectedCents - receivedCents,
+  };
 }
 
 export function computeInsurerBalances(invoice: Invoice): PayerBalance[] {
-  const sumReceived = (payer: Payer): number => sumAmounts(listTransfers(invoice, payer));
+  const sumReceived = (payer: Payer): number =>
+    sumAmounts(listTransfers(invoice, payer));
   return [
     createBalance('fund', invoice.fundShareCents, sumReceived('fund')),
-    createBalance('complementary', invoice.complementaryShareCents, sumReceived('complementary')),
+    createBalance(
+      'complementary',
+      invoice.complementaryShareCents,
+      sumReceived('complementary'),
+    ),
   ];
 }
 
-export function computePatientBalance(claim: Claim): PayerBalance {
-  return createBalance('patient', claim.patientShareCents, claim.patientPaidCents);
+function computePatientBalance(claim: Claim): PayerBalance {
+  return createBalance(
+    'patient',
+    claim.patientShareCents,
+    claim.patientPaidCents,
+  );
 }
 
 /** Returns the balance of each payer that has a share or has paid. */
 export function computeBalances(claim: Claim): PayerBalance[] {
-  return [...computeInsurerBalances(claim), computePatientBalance(claim)].filter(
+  return [
+    ...computeInsurerBalances(claim),
+    computePatientBalance(claim),
+  ].filter(
     balance => balance.expectedCents !== 0 || balance.receivedCents !== 0,
   );
 }
 
 /** One payer's overpayment does not settle another's share. */
 export function sumDueCents(balances: PayerBalance[]): number {
-  return balances.reduce((sum, balance) => sum + Math.max(0, balance.outstandingCents), 0);
+  return balances.reduce(
+    (sum, balance) => sum + Math.max(0, balance.outstandingCents),
+    0,
+  );
+}
+
+/** What the nurse can record from the patient now. A draft's shares can still change. */
+export function getPayablePatientCents(claim: Claim): number {
+  return claim.status === 'draft'
+    ? 0
+    : sumDueCents([computePatientBalance(claim)]);
 }

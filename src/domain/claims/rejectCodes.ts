@@ -1,4 +1,4 @@
-import type { InvoiceRejection } from '../../api/schema';
+import type { Invoice, InvoiceRejection } from '../../api/schema';
 
 export type RejectionCause =
   | 'exemption'
@@ -35,18 +35,36 @@ const CAUSES_BY_CODE = {
 
 export type KnownRejectCode = keyof typeof CAUSES_BY_CODE;
 
-export const KNOWN_REJECT_CODES = Object.keys(CAUSES_BY_CODE) as KnownRejectCode[];
+export const KNOWN_REJECT_CODES = Object.keys(
+  CAUSES_BY_CODE,
+) as KnownRejectCode[];
 
 /** Ignores the separators, which vary by fund. */
-export function findKnownRejectCode(rejectCode: string): KnownRejectCode | null {
+export function findKnownRejectCode(
+  rejectCode: string,
+): KnownRejectCode | null {
   const compactCode = rejectCode.replace(/[\s./-]/g, '');
   return KNOWN_REJECT_CODES.find(code => code === compactCode) ?? null;
 }
 
-export function getRejectionCause({ rejectCode, payer }: InvoiceRejection): RejectionCause {
+export function getRejectionCause({
+  rejectCode,
+  payer,
+}: InvoiceRejection): RejectionCause {
   const knownCode = findKnownRejectCode(rejectCode);
   if (knownCode !== null) {
     return CAUSES_BY_CODE[knownCode];
   }
   return payer === 'complementary' ? 'complementaryCover' : 'unknown';
+}
+
+/** A queued revision has answered its rejections, though the server may not have cleared them yet. */
+export function listOpenRejections(invoice: Invoice): InvoiceRejection[] {
+  return invoice.status === 'queued' ? [] : invoice.rejections;
+}
+
+/** The share can then be resent alone, or passed to the patient. */
+export function isOnlyComplementaryRejected(invoice: Invoice): boolean {
+  const rejections = listOpenRejections(invoice);
+  return rejections.length === 1 && rejections[0]?.payer === 'complementary';
 }

@@ -50,15 +50,26 @@ export class PageWriter {
   }
 
   /** onPageBreak runs at the top of the new page when the row does not fit on this one. */
-  drawRow(cells: Cell[], { fontSize, isBold, hasRule }: RowStyle, onPageBreak?: () => void): void {
+  drawRow(
+    cells: Cell[],
+    { fontSize, isBold, hasRule }: RowStyle,
+    onPageBreak?: () => void,
+  ): void {
     const font = isBold ? this.fonts.bold : this.fonts.regular;
-    const measureText = (text: string): number => font.widthOfTextAtSize(text, fontSize);
+    const measureText = (text: string): number =>
+      font.widthOfTextAtSize(text, fontSize);
     const lineHeight = fontSize * LINE_SPACING;
     const columns = cells.map(({ text, widthRatio, align }) => {
       const width = widthRatio * CONTENT_WIDTH;
-      return { width, align, lines: wrapText(text.normalize('NFC'), width - CELL_GAP, measureText) };
+      return {
+        width,
+        align,
+        lines: wrapText(text.normalize('NFC'), width - CELL_GAP, measureText),
+      };
     });
-    const height = Math.max(...columns.map(({ lines }) => lines.length)) * lineHeight + 2 * ROW_PADDING;
+    const height =
+      Math.max(...columns.map(({ lines }) => lines.length)) * lineHeight +
+      2 * ROW_PADDING;
     if (this.reserveSpace(height)) {
       onPageBreak?.();
     }
@@ -81,7 +92,12 @@ export class PageWriter {
   drawPageNumbers(): void {
     const pages = this.document.getPages();
     pages.forEach((page, index) =>
-      page.drawText(`${index + 1} / ${pages.length}`, { x: MARGIN, y: MARGIN / 2, font: this.fonts.regular, size: PAGE_NUMBER_SIZE }),
+      page.drawText(`${index + 1} / ${pages.length}`, {
+        x: MARGIN,
+        y: MARGIN / 2,
+        font: this.fonts.regular,
+        size: PAGE_NUMBER_SIZE,
+      }),
     );
   }
 

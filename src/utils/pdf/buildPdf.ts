@@ -38,14 +38,27 @@ const TEXT_STYLES = {
   tableTotal: { fontSize: 10, isBold: true },
 } satisfies Record<string, RowStyle>;
 
-function drawTable(writer: PageWriter, { columns, rows, totalRow }: PdfTable): void {
+function drawTable(
+  writer: PageWriter,
+  { columns, rows, totalRow }: PdfTable,
+): void {
   const totalWidth = columns.reduce((sum, column) => sum + column.width, 0);
   const toCells = (texts: string[]): Cell[] =>
-    columns.map(({ width, align }, index) => ({ text: texts[index] ?? '', widthRatio: width / totalWidth, align }));
-  const drawTitles = (): void => writer.drawRow(toCells(columns.map(column => column.title)), TEXT_STYLES.tableTitles);
+    columns.map(({ width, align }, index) => ({
+      text: texts[index] ?? '',
+      widthRatio: width / totalWidth,
+      align,
+    }));
+  const drawTitles = (): void =>
+    writer.drawRow(
+      toCells(columns.map(column => column.title)),
+      TEXT_STYLES.tableTitles,
+    );
 
   drawTitles();
-  rows.forEach(row => writer.drawRow(toCells(row), TEXT_STYLES.tableRow, drawTitles));
+  rows.forEach(row =>
+    writer.drawRow(toCells(row), TEXT_STYLES.tableRow, drawTitles),
+  );
   if (totalRow) {
     writer.drawRow(toCells(totalRow), TEXT_STYLES.tableTotal);
   }
@@ -53,31 +66,50 @@ function drawTable(writer: PageWriter, { columns, rows, totalRow }: PdfTable): v
 
 function drawBlock(writer: PageWriter, block: PdfBlock): void {
   const drawTexts = (texts: string[], style: RowStyle): void =>
-    writer.drawRow(texts.map(text => ({ text, widthRatio: 1 / texts.length })), style);
+    writer.drawRow(
+      texts.map(text => ({ text, widthRatio: 1 / texts.length })),
+      style,
+    );
 
   writer.reserveSpace(MIN_BLOCK_HEIGHT);
   if (block.type === 'table') {
     drawTable(writer, block);
   } else if (block.type === 'columns') {
-    drawTexts(block.columns.map(column => column.title), TEXT_STYLES.tableTitles);
-    drawTexts(block.columns.map(column => column.text), TEXT_STYLES.paragraph);
+    drawTexts(
+      block.columns.map(column => column.title),
+      TEXT_STYLES.tableTitles,
+    );
+    drawTexts(
+      block.columns.map(column => column.text),
+      TEXT_STYLES.paragraph,
+    );
   } else {
     drawTexts([block.text], TEXT_STYLES[block.type]);
   }
-  writer.addSpace(block.type === 'title' || block.type === 'heading' ? 0 : BLOCK_GAP);
+  writer.addSpace(
+    block.type === 'title' || block.type === 'heading' ? 0 : BLOCK_GAP,
+  );
 }
 
 /** Lays content out on A4 pages. It embeds Inter, because the standard fonts lack French number spacing and many letters. */
-export async function buildPdf(documents: Pick<Documents, 'readFont'>, content: PdfContent): Promise<Uint8Array> {
+export async function buildPdf(
+  documents: Pick<Documents, 'readFont'>,
+  content: PdfContent,
+): Promise<Uint8Array> {
   const document = await PDFDocument.create();
   document.registerFontkit(fontkit);
   document.setTitle(content.title);
   document.setCreator('Chevet');
   const embedFont = async (fontName: FontName): Promise<PDFFont> =>
     // pdf-lib gives contextual alternates the wrong width.
-    document.embedFont(await documents.readFont(fontName), { features: { calt: false } });
+    document.embedFont(await documents.readFont(fontName), {
+      features: { calt: false },
+    });
 
-  const writer = new PageWriter(document, { regular: await embedFont('Inter-Regular'), bold: await embedFont('Inter-Bold') });
+  const writer = new PageWriter(document, {
+    regular: await embedFont('Inter-Regular'),
+    bold: await embedFont('Inter-Bold'),
+  });
   content.blocks.forEach(block => drawBlock(writer, block));
   writer.drawPageNumbers();
   return document.save();

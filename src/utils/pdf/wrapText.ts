@@ -1,14 +1,23 @@
 type MeasureText = (text: string) => number;
 
 /** Splits a word that is wider than maxWidth into parts that fit. */
-function splitWord(word: string, maxWidth: number, measureText: MeasureText): string[] {
+function splitWord(
+  word: string,
+  maxWidth: number,
+  measureText: MeasureText,
+): string[] {
   if (measureText(word) <= maxWidth) {
     return [word];
   }
   return fillLines([...word], '', maxWidth, measureText);
 }
 
-function fillLines(parts: string[], separator: string, maxWidth: number, measureText: MeasureText): string[] {
+function fillLines(
+  parts: string[],
+  separator: string,
+  maxWidth: number,
+  measureText: MeasureText,
+): string[] {
   const lines: string[] = [];
   let line = '';
   for (const part of parts) {
@@ -24,9 +33,15 @@ function fillLines(parts: string[], separator: string, maxWidth: number, measure
 }
 
 /** Breaks text at line feeds and ordinary spaces into lines no wider than maxWidth. */
-export function wrapText(text: string, maxWidth: number, measureText: MeasureText): string[] {
+export function wrapText(
+  text: string,
+  maxWidth: number,
+  measureText: MeasureText,
+): string[] {
   return text.split(/\r?\n/).flatMap(paragraph => {
-    const words = paragraph.split(/[ \t]+/).flatMap(word => splitWord(word, maxWidth, measureText));
+    const words = paragraph
+      .split(/[ \t]+/)
+      .flatMap(word => splitWord(word, maxWidth, measureText));
     return fillLines(words, ' ', maxWidth, measureText);
   });
 }
