@@ -336,6 +336,75 @@ paths:
           description: No version was published since the ETag in If-None-Match.
         default:
           $ref: '#/components/responses/Failure'
+  /invoices:
+    get:
+      operationId: listInvoices
+      summary: List the invoices that changed after a cursor.
+      parameters:
+        - name: since
+          in: query
+          description: A cursor from this operation or from /sync. Absent for the first page.
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 200
+          x-go-type-skip-optional-pointer: true
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /invoices/{number}/send:
+    post:
+      operationId: sendInvoice
+      summary: Deliver a queued revision to the gateway.
+      description: The nurse, the number and the revision are the idempotency key. A repeat returns the stored reply, and the same key with other content gets 422. If the gateway does not answer, the status is 503 with the code gateway_unavailable, and the server retries by itself.
+      parameters:
+        - name: number
+          in: path
+          required: true
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 100000000
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendRequest'
+      responses:
+        "200":
+          description: The gateway's reply.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SendReply'
+        default:
+          $ref: '#/components/responses/Failure'
+  /eligibility:
+    post:
+      operationId: checkEligibility
+      summary: Ask the gateway for a patient's rights.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EligibilityRequest'
+      responses:
+        "200":
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Eligibility'
+        default:
+          $ref: '#/components/responses/Failure'
   /tickets:
     get:
       operationId: listTickets
@@ -2795,8 +2864,28 @@ components:
             - rejected
         rejectCode:
           type: string
+          minLength: 1
+          maxLength: 40
+          description: Present when the outcome is rejected.
         rejectText:
           type: string
+          maxLength: 500
+    InvoicePage:
+      type: object
+      required:
+        - invoices
+        - cursor
+        - hasMore
+      properties:
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+          x-go-type: '[]json.RawMessage'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
     EligibilityRequest:
       type: object
       additionalProperties: false
