@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { EntityName, ErrorBody, Mutation } from '../api/schema';
 import { createId } from '../domain/identifiers/recordIds';
+import { getRefusalKind } from '../domain/refusalKinds';
 import { insertRows, selectValues } from './bulkStatements';
 import type { Reader, Tables, WriteTransaction } from './schema';
 
@@ -81,6 +82,16 @@ export async function requeueMutation(
     .set({ id: createId(), fields: JSON.stringify(fields), refusal: null })
     .where('id', '=', id)
     .execute();
+}
+
+export async function requeueDependentMutations(
+  transaction: WriteTransaction,
+): Promise<void> {
+  for (const mutation of await listRefusedMutations(transaction)) {
+    if (getRefusalKind(mutation.refusal) === 'dependent') {
+      await requeueMutation(transaction, mutation);
+    }
+  }
 }
 
 export function listPendingRows(

@@ -4,7 +4,7 @@ import { listMutationsOfRecords } from '../database/outbox';
 import type { LocalMutation } from '../database/outbox';
 import type { Reader, RecordOf, WriteTransaction } from '../database/schema';
 import { storeRecords } from '../database/storeRecords';
-import { isConflict } from './refusals';
+import { getRefusalKind } from '../domain/refusalKinds';
 
 type AnyRecord = RecordOf<EntityName>;
 
@@ -15,7 +15,9 @@ export async function listLocalEdits(
   recordIds: string[],
 ): Promise<LocalMutation[]> {
   const mutations = await listMutationsOfRecords(reader, entity, recordIds);
-  return mutations.filter(mutation => !isConflict(mutation));
+  return mutations.filter(
+    ({ refusal }) => !refusal || getRefusalKind(refusal) !== 'conflict',
+  );
 }
 
 function replayEdits(

@@ -5,7 +5,7 @@ import { decodeMutation, listPendingRows } from '../database/outbox';
 import type { WriteTransaction } from '../database/schema';
 import { MAX_BATCH_COUNT, takeBatch } from './batches';
 import { offerRecords } from './offerRecords';
-import { requeueCorrectedMutations } from './refusals';
+import { requeueCorrectedMutations } from './requeueCorrectedMutations';
 import { clearSyncCursor, getDatabaseId, loadCheckpoint } from './syncCursor';
 import { applyPage, requestPage } from './syncPages';
 import type { SyncContext } from './SyncStep';

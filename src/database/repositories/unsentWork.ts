@@ -1,21 +1,29 @@
 import type { Reader } from '../schema';
+import { attentionKey } from './attentionItems';
 import { countUnsentPhotos } from './photos';
 import { countUnsentSupportItems } from './supportTickets';
 
 export interface UnsentCounts {
   /** Records, photos and messages that are waiting to be sent. */
   pendingCount: number;
-  /** Records with a change that the server refused. */
+  /** The number of attention items. */
   attentionCount: number;
 }
 
 export async function countUnsentItems(reader: Reader): Promise<UnsentCounts> {
-  const recordCount = reader.fn.count<number>('recordId').distinct();
   const { pendingCount, attentionCount } = await reader
     .selectFrom('outbox')
-    .select([
-      recordCount.filterWhere('refusal', 'is', null).as('pendingCount'),
-      recordCount.filterWhere('refusal', 'is not', null).as('attentionCount'),
+    .select(({ fn }) => [
+      fn
+        .count<number>('recordId')
+        .distinct()
+        .filterWhere('refusal', 'is', null)
+        .as('pendingCount'),
+      fn
+        .count<number>(attentionKey)
+        .distinct()
+        .filterWhere('refusal', 'is not', null)
+        .as('attentionCount'),
     ])
     .executeTakeFirstOrThrow();
   const photoCount = await countUnsentPhotos(reader);

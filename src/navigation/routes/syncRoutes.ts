@@ -1,7 +1,10 @@
+import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
 import type { ScreenMap } from '../types';
 
 export type SyncRoutes = {
   SyncStatus: undefined;
 };
 
-export const syncScreens: Partial<ScreenMap<SyncRoutes>> = {};
+export const syncScreens: ScreenMap<SyncRoutes> = {
+  SyncStatus: SyncStatusScreen,
+};

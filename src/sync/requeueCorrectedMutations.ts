@@ -2,33 +2,13 @@ import { dequal } from 'dequal';
 import {
   listRefusedMutations,
   removeMutations,
+  requeueDependentMutations,
   requeueMutation,
 } from '../database/outbox';
-import type { LocalMutation, RefusedMutation } from '../database/outbox';
+import type { RefusedMutation } from '../database/outbox';
 import { findRecord } from '../database/readRecords';
 import type { WriteTransaction } from '../database/schema';
-
-const CONFLICT_CODES = ['invoice_frozen', 'visit_already_billed'];
-const DEPENDENCY_CODES = ['parent_missing', 'record_missing'];
-
-/** Another phone billed first. The phone shows the server's record, which no edit can replace. */
-export function isConflict({ refusal }: LocalMutation): boolean {
-  return refusal !== undefined && CONFLICT_CODES.includes(refusal.code);
-}
-
-/** Refused only because an earlier mutation was. */
-export function isDependent({ refusal }: RefusedMutation): boolean {
-  return DEPENDENCY_CODES.includes(refusal.code);
-}
-
-export async function requeueDependentMutations(
-  transaction: WriteTransaction,
-): Promise<void> {
-  const refusedMutations = await listRefusedMutations(transaction);
-  for (const mutation of refusedMutations.filter(isDependent)) {
-    await requeueMutation(transaction, mutation);
-  }
-}
+import { getRefusalKind } from '../domain/refusalKinds';
 
 /** Returns true when the mutation is pending again. */
 async function applyCorrection(
@@ -62,7 +42,10 @@ export async function requeueCorrectedMutations(
 ): Promise<void> {
   let hasCorrection = false;
   for (const mutation of await listRefusedMutations(transaction)) {
-    if (mutation.operation !== 'delete' && !isConflict(mutation)) {
+    if (
+      mutation.operation !== 'delete' &&
+      getRefusalKind(mutation.refusal) !== 'conflict'
+    ) {
       const isCorrected = await applyCorrection(transaction, mutation);
       hasCorrection ||= isCorrected;
     }
