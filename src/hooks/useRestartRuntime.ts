@@ -1,7 +1,10 @@
 import { createContext, useContext } from 'react';
+import type { Runtime } from '../runtime/Runtime';
 
-/** Removes every screen, waits for shutDown, then starts a new runtime. */
-export type RestartRuntime = (shutDown: () => Promise<void>) => void;
+/** Removes every screen, passes the current runtime to shutDown, then starts a new runtime. */
+export type RestartRuntime = (
+  shutDown: (runtime: Runtime) => Promise<void>,
+) => void;
 
 export const RestartRuntimeContext = createContext<RestartRuntime | null>(null);
 

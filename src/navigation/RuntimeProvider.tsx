@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { LogoCover } from '../components/account/LogoCover';
@@ -22,22 +22,15 @@ export function RuntimeProvider({
   const [runtime, setRuntime] = useState<Runtime | 'starting' | 'failed'>(
     'starting',
   );
-  // A new object starts a new runtime.
-  const [startRequest, setStartRequest] = useState({
-    shutDown: async () => {},
-  });
-
-  const restartRuntime = useCallback<RestartRuntime>(shutDown => {
-    setRuntime('starting');
-    setStartRequest({ shutDown });
-  }, []);
+  const [startCount, startRuntime] = useReducer(
+    (count: number) => count + 1,
+    0,
+  );
 
   useEffect(() => {
     let isCurrent = true;
-    const starting = startRequest
-      .shutDown()
-      .then(() => createRuntime(services))
-      .catch(() => null);
+    setRuntime('starting');
+    const starting = createRuntime(services).catch(() => null);
     starting.then(started => {
       if (isCurrent) {
         setRuntime(started ?? 'failed');
@@ -47,7 +40,7 @@ export function RuntimeProvider({
       isCurrent = false;
       starting.then(started => started?.close());
     };
-  }, [services, startRequest]);
+  }, [services, startCount]);
 
   if (runtime === 'starting') {
     return <LogoCover />;
@@ -56,10 +49,15 @@ export function RuntimeProvider({
     return (
       <StartFailureScreen
         deviceInfo={services.deviceInfo}
-        onRetry={() => restartRuntime(async () => {})}
+        onRetry={startRuntime}
       />
     );
   }
+
+  const restartRuntime: RestartRuntime = shutDown => {
+    setRuntime('starting');
+    shutDown(runtime).then(startRuntime, () => setRuntime('failed'));
+  };
   return (
     <RuntimeContext value={runtime}>
       <RestartRuntimeContext value={restartRuntime}>

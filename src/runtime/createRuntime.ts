@@ -42,7 +42,7 @@ async function assembleRuntime(
         action({ transaction, now: services.clock.getNow() }, ...args),
       ),
     close() {
-      closing ??= database.close();
+      closing ??= sync.stop().then(() => database.close());
       return closing;
     },
   };

@@ -1,8 +1,6 @@
 import type { Account } from '../../api/schema';
-import type { AccountTables } from '../../database/localTables/account';
 import { findDatabaseOwner } from '../../database/repositories/databaseOwner';
-import { encodeRecord } from '../../database/rowCodec';
-import type { RowOf } from '../../database/schema';
+import { storeRecords } from '../../database/storeRecords';
 import { UserFacingError } from '../../localization/Message';
 import type { ActionContext } from '../Action';
 
@@ -19,15 +17,11 @@ export async function assignDatabaseOwner(
     throw new UserFacingError('auth:signIn.otherOwner', { email: owner.email });
   }
   await transaction
-    .$extendTables<Pick<AccountTables, 'databaseOwner'>>()
     .insertInto('databaseOwner')
     .values({ nurseId: account.id, email: account.email })
     .execute();
   // Today opens without waiting for the first sync to bring the profile.
   if (account.profile !== null) {
-    await transaction
-      .insertInto('profile')
-      .values(encodeRecord('profile', account.profile) as RowOf<'profile'>)
-      .execute();
+    await storeRecords(transaction, 'profile', [account.profile]);
   }
 }

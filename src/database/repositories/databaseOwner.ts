@@ -1,11 +1,10 @@
-import type { AccountTables, DatabaseOwner } from '../localTables/account';
+import type { DatabaseOwner } from '../localTables/account';
 import type { Reader } from '../schema';
 
 export async function findDatabaseOwner(
   reader: Reader,
 ): Promise<DatabaseOwner | null> {
   const owner = await reader
-    .$extendTables<Pick<AccountTables, 'databaseOwner'>>()
     .selectFrom('databaseOwner')
     .selectAll()
     .executeTakeFirst();

@@ -1,8 +1,16 @@
+import { PasswordChangeScreen } from '../../screens/account/PasswordChangeScreen';
+import { ProfileScreen } from '../../screens/account/ProfileScreen';
+import { SecurityScreen } from '../../screens/account/SecurityScreen';
 import type { ScreenMap } from '../types';
 
 export type AccountRoutes = {
   Profile: undefined;
   Security: undefined;
+  PasswordChange: undefined;
 };
 
-export const accountScreens: Partial<ScreenMap<AccountRoutes>> = {};
+export const accountScreens: ScreenMap<AccountRoutes> = {
+  Profile: ProfileScreen,
+  Security: SecurityScreen,
+  PasswordChange: PasswordChangeScreen,
+};

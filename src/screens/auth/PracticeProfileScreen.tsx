@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createProfile } from '../../actions/profile/saveProfile';
 import { ProfileFields } from '../../components/account/ProfileFields';
+import { SignOutButton } from '../../components/account/SignOutButton';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -39,6 +40,7 @@ export function PracticeProfileScreen(): ReactElement {
       }
     >
       <ProfileFields control={form.control} />
+      <SignOutButton isAccountSwitch />
     </Screen>
   );
 }

@@ -6,8 +6,10 @@ import {
   CURRENT_PASSWORD_INPUT,
   EMAIL_INPUT,
 } from '../../components/account/inputProps';
+import { SignOutButton } from '../../components/account/SignOutButton';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormFields';
+import { Column } from '../../components/Layout';
 import { signInSchema } from '../../domain/accounts/credentialSchemas';
 import { useAuthState } from '../../hooks/useAuthState';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -44,16 +46,20 @@ export function SignInScreen({
       submitLabel={t('signIn.submit')}
       submit={submit}
       secondaryActions={
-        <Button
-          label={t('signIn.forgotPassword')}
-          variant="text"
-          isCompact
-          onPress={() =>
-            navigation.navigate('ResetRequest', {
-              email: form.getValues('email'),
-            })
-          }
-        />
+        <Column gap="none">
+          {' '}
+          <Button
+            label={t('signIn.forgotPassword')}
+            variant="text"
+            isCompact
+            onPress={() =>
+              navigation.navigate('ResetRequest', {
+                email: form.getValues('email'),
+              })
+            }
+          />
+          {hasSessionEnded && <SignOutButton isAccountSwitch />}
+        </Column>
       }
     >
       <FormTextField
