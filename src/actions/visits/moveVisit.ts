@@ -1,7 +1,7 @@
 import { updateRecord } from '../../database/writeRecords';
 import type { LocalDateTime } from '../../domain/dates';
 import type { ActionContext } from '../Action';
-import { getOpenVisit } from './getOpenVisit';
+import { getOpenVisit } from './visitGuards';
 
 export async function moveVisit(
   { transaction }: ActionContext,

@@ -1,6 +1,7 @@
 import type { Prescription, Treatment, Visit } from '../../api/schema';
 import { countMinutesBetween, getDatePart, joinDateAndTime } from '../dates';
 import type { LocalDate, LocalDateTime } from '../dates';
+import { findSuspension } from '../scheduling/carePeriod';
 
 type VisitSlot = Pick<Visit, 'id' | 'slotAt' | 'plannedAt'>;
 
@@ -30,10 +31,10 @@ function listCurrentTreatments(
   prescription: Prescription,
   date: LocalDate,
 ): Treatment[] {
-  const { startOn, endedOn, suspensions, treatments } = prescription;
+  const { startOn, endedOn, treatments } = prescription;
   const isInterrupted =
     (endedOn !== null && date >= endedOn) ||
-    suspensions.some(period => period.startOn <= date && date <= period.endOn);
+    findSuspension(prescription, date) !== null;
   return date < startOn || isInterrupted
     ? []
     : treatments.filter(treatment => date <= treatment.endOn);

@@ -1,0 +1,67 @@
+import { getRecord } from '../../database/readRecords';
+import { listPrescriptions } from '../../database/repositories/prescriptions';
+import { getDatePart } from '../../domain/dates';
+import {
+  buildActChecklist,
+  findCoveringPrescription,
+} from '../../domain/visits/actChecklist';
+import { getVisitTime } from '../../domain/visits/visitState';
+import type { ActionContext } from '../Action';
+import { recordCare } from './recordCare';
+
+interface ActTick {
+  /** Position in the visit's checklist. */
+  index: number;
+  actCode: string;
+  isPerformed: boolean;
+}
+
+/** Repeating a tick changes nothing, so a double tap never bills an act twice. */
+export async function tickAct(
+  context: ActionContext,
+  visitId: string,
+  tick: ActTick,
+): Promise<void> {
+  const visit = await getRecord(context.transaction, 'visit', visitId);
+  const performedActs = buildActChecklist(visit)
+    .filter(({ act, isPerformed }, index) =>
+      index === tick.index && act.actCode === tick.actCode
+        ? tick.isPerformed
+        : isPerformed,
+    )
+    .map(item => item.act);
+  await recordCare(context, visitId, { performedActs });
+}
+
+export async function tickAllActs(
+  context: ActionContext,
+  visitId: string,
+): Promise<void> {
+  const visit = await getRecord(context.transaction, 'visit', visitId);
+  const performedActs = buildActChecklist(visit).map(item => item.act);
+  await recordCare(context, visitId, { performedActs });
+}
+
+/** Adds one occurrence of an act, under the prescription that plans or covers it. */
+export async function addPerformedAct(
+  context: ActionContext,
+  visitId: string,
+  actCode: string,
+): Promise<void> {
+  const visit = await getRecord(context.transaction, 'visit', visitId);
+  const plannedItem = buildActChecklist(visit).find(
+    ({ act, isPerformed }) => act.actCode === actCode && !isPerformed,
+  );
+  const prescription = findCoveringPrescription(
+    await listPrescriptions(context.transaction, visit.patientId),
+    actCode,
+    getDatePart(getVisitTime(visit)),
+  );
+  const act = plannedItem?.act ?? {
+    actCode,
+    prescriptionId: prescription?.id ?? null,
+  };
+  await recordCare(context, visitId, {
+    performedActs: [...visit.performedActs, act],
+  });
+}

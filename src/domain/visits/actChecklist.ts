@@ -1,0 +1,51 @@
+import type { Prescription, Visit, VisitAct } from '../../api/schema';
+import type { LocalDate } from '../dates';
+import { getEndOn } from '../scheduling/carePeriod';
+
+export interface ChecklistItem {
+  act: VisitAct;
+  isPlanned: boolean;
+  isPerformed: boolean;
+}
+
+/** Returns one item per planned occurrence, then one per act performed beyond the plan. */
+export function buildActChecklist({
+  plannedActs,
+  performedActs,
+}: Pick<Visit, 'plannedActs' | 'performedActs'>): ChecklistItem[] {
+  const items = plannedActs.map(act => ({
+    act,
+    isPlanned: true,
+    isPerformed: false,
+  }));
+  for (const act of performedActs) {
+    const candidates = items.filter(
+      item => !item.isPerformed && item.act.actCode === act.actCode,
+    );
+    const plannedItem =
+      candidates.find(item => item.act.prescriptionId === act.prescriptionId) ??
+      candidates[0];
+    if (plannedItem) {
+      Object.assign(plannedItem, { act, isPerformed: true });
+    } else {
+      items.push({ act, isPlanned: false, isPerformed: true });
+    }
+  }
+  return items;
+}
+
+/** Returns the prescription that lists actCode and is valid on date, or null. */
+export function findCoveringPrescription(
+  prescriptions: Prescription[],
+  actCode: string,
+  date: LocalDate,
+): Prescription | null {
+  return (
+    prescriptions.find(
+      prescription =>
+        prescription.startOn <= date &&
+        date < getEndOn(prescription) &&
+        prescription.acts.some(act => act.actCode === actCode),
+    ) ?? null
+  );
+}
