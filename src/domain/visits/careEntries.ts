@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import type { Patient, Travel, Visit } from '../../api/schema';
+import type { LocalDateTime } from '../dates';
 
 /** What the nurse enters during a visit. */
 export type CareEntries = Pick<
@@ -11,6 +12,11 @@ export type CareEntries = Pick<
   | 'travel'
   | 'isUrgent'
 >;
+
+/** When, where and how the care was given. */
+export interface CareDetails extends Pick<Visit, 'careLocation' | 'travel' | 'isUrgent'> {
+  performedAt: LocalDateTime;
+}
 
 type TravelHabit = Pick<Patient, 'usualTravel'>;
 

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { recordCare } from '../../actions/visits/recordCare';
+import type { RoundEntry } from '../../database/repositories/round';
+import { resolvePerformedAt } from '../../domain/scoring/resolvePerformedAt';
+import { getVisitTravel } from '../../domain/visits/careEntries';
+import { useEntryAction } from '../../hooks/useEntryAction';
+import { useNow } from '../../hooks/useNow';
+import { VisitVitals } from '../vitals/VisitVitals';
+import { ActChecklist } from './ActChecklist';
+import { CareDetailFields } from './CareDetailFields';
+import { TreatmentChecklist } from './TreatmentChecklist';
+
+/** Holds no state of its own: each entry goes to the database as it is made. */
+export function VisitEditor({ entry }: { entry: RoundEntry }): ReactElement {
+  const { visit, patient } = entry;
+  const now = useNow();
+  const saveCare = useEntryAction(recordCare);
+  return (
+    <>
+      <ActChecklist visit={visit} />
+      <TreatmentChecklist entry={entry} />
+      <VisitVitals visit={visit} />
+      <CareDetailFields
+        details={{
+          ...visit,
+          performedAt: resolvePerformedAt(visit, now),
+          travel: getVisitTravel(visit, patient),
+        }}
+        onChange={changes => saveCare(visit.id, changes)}
+      />
+    </>
+  );
+}

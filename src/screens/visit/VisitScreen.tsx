@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { PatientNotices } from '../../components/visits/PatientNotices';
+import { VisitEditor } from '../../components/visits/VisitEditor';
+import { VisitMainButton } from '../../components/visits/VisitMainButton';
+import { VisitMenuButton } from '../../components/visits/VisitMenuButton';
+import { VisitNotes } from '../../components/visits/VisitNotes';
+import { BilledVisitRecord, SkippedVisitRecord } from '../../components/visits/VisitRecord';
+import { getRoundEntry } from '../../database/repositories/round';
+import { getVisitTime, isVisitFrozen } from '../../domain/visits/visitState';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/types';
+import { formatFullName } from '../../utils/names';
+
+export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
+  const { t } = useTranslation('visit');
+  const { formatLongDate, formatTime } = useFormatters();
+  const query = useQuery(getRoundEntry, route.params.visitId);
+  const entry = query.data;
+
+  if (entry === undefined) {
+    return (
+      <Screen header={<ScreenHeader title={t('title')} />}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  const { visit, patient, invoiceStatus } = entry;
+  const time = getVisitTime(visit);
+  const isSkipped = visit.status === 'skipped';
+  const isFrozen = isVisitFrozen(visit, invoiceStatus);
+  const isReadOnly = isSkipped || isFrozen;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={formatFullName(patient)}
+          subtitle={`${formatLongDate(time)} · ${formatTime(time)}`}
+          trailing={<VisitMenuButton entry={entry} />}
+        />
+      }
+      footer={<VisitMainButton entry={entry} />}
+    >
+      <PatientNotices patient={patient} />
+      {isSkipped && <SkippedVisitRecord visit={visit} />}
+      {isFrozen && <BilledVisitRecord visit={visit} />}
+      {!isReadOnly && <VisitEditor key={visit.id} entry={entry} />}
+      <VisitNotes entry={entry} isVisitReadOnly={isReadOnly} />
+    </Screen>
+  );
+}
