@@ -3,8 +3,9 @@ import { insertRecord } from '../../database/writeRecords';
 import { getDatePart } from '../../domain/dates';
 import type { LocalDateTime } from '../../domain/dates';
 import { createPlannedVisit } from '../../domain/scheduling/createPlannedVisit';
-import { findCoveringPrescription } from '../../domain/visits/actChecklist';
+import { createVisitAct } from '../../domain/visits/actChecklist';
 import type { ActionContext } from '../Action';
+import { rescoreDrafts } from '../billing/rescoreDrafts';
 
 export interface NewVisit {
   patientId: string;
@@ -14,17 +15,14 @@ export interface NewVisit {
 
 /** Adds a visit that no prescription generated, and returns its id. */
 export async function addVisit(
-  { transaction }: ActionContext,
+  context: ActionContext,
   { patientId, plannedAt, actCodes }: NewVisit,
 ): Promise<string> {
-  const prescriptions = await listPrescriptions(transaction, patientId);
+  const prescriptions = await listPrescriptions(context.transaction, patientId);
   const date = getDatePart(plannedAt);
-  const plannedActs = actCodes.map(actCode => ({
-    actCode,
-    prescriptionId:
-      findCoveringPrescription(prescriptions, actCode, date)?.id ?? null,
-  }));
+  const plannedActs = actCodes.map(actCode => createVisitAct(actCode, prescriptions, date));
   const visit = createPlannedVisit({ patientId, plannedAt, plannedActs });
-  await insertRecord(transaction, 'visit', visit);
+  await insertRecord(context.transaction, 'visit', visit);
+  await rescoreDrafts(context, { date });
   return visit.id;
 }

@@ -3,7 +3,7 @@ import { listPrescriptions } from '../../database/repositories/prescriptions';
 import { getDatePart } from '../../domain/dates';
 import {
   buildActChecklist,
-  findCoveringPrescription,
+  createVisitAct,
 } from '../../domain/visits/actChecklist';
 import { getVisitTime } from '../../domain/visits/visitState';
 import type { ActionContext } from '../Action';
@@ -52,15 +52,11 @@ export async function addPerformedAct(
   const plannedItem = buildActChecklist(visit).find(
     ({ act, isPerformed }) => act.actCode === actCode && !isPerformed,
   );
-  const prescription = findCoveringPrescription(
-    await listPrescriptions(context.transaction, visit.patientId),
+  const act = plannedItem?.act ?? createVisitAct(
     actCode,
+    await listPrescriptions(context.transaction, visit.patientId),
     getDatePart(getVisitTime(visit)),
   );
-  const act = plannedItem?.act ?? {
-    actCode,
-    prescriptionId: prescription?.id ?? null,
-  };
   await recordCare(context, visitId, {
     performedActs: [...visit.performedActs, act],
   });

@@ -7,9 +7,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { takeDayOff, undoDayOff } from '../../actions/visits/dayOff';
+import { takeDayOff, undoDayOff } from '../../actions/visits/skipVisit';
 import type { Visit } from '../../api/schema';
 import type { LocalDate } from '../../domain/dates';
+import { isSkippedForDayOff } from '../../domain/visits/visitState';
 import { useActiveServices } from '../../hooks/useActiveServices';
 import { useEntryAction } from '../../hooks/useEntryAction';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -32,7 +33,7 @@ export function DayActions({ date, visits }: DayActionsProps): ReactElement {
   const restoreDay = useEntryAction(undoDayOff);
   const [isConfirming, setIsConfirming] = useState(false);
   const plannedCount = visits.filter(({ status }) => status === 'planned').length;
-  const isDayOff = visits.some(({ skipReason }) => skipReason === 'day_off');
+  const isDayOff = visits.some(isSkippedForDayOff);
 
   return (
     <Row gap="small" wrap style={styles.actions}>

@@ -34,18 +34,13 @@ export function buildActChecklist({
   return items;
 }
 
-/** Returns the prescription that lists actCode and is valid on date, or null. */
-export function findCoveringPrescription(
-  prescriptions: Prescription[],
-  actCode: string,
-  date: LocalDate,
-): Prescription | null {
-  return (
-    prescriptions.find(
-      prescription =>
-        prescription.startOn <= date &&
-        date < getEndOn(prescription) &&
-        prescription.acts.some(act => act.actCode === actCode),
-    ) ?? null
+/** Links an act to the first of prescriptions that lists it and is valid on date, if any. */
+export function createVisitAct(actCode: string, prescriptions: Prescription[], date: LocalDate): VisitAct {
+  const coveringPrescription = prescriptions.find(
+    prescription =>
+      prescription.startOn <= date &&
+      date < getEndOn(prescription) &&
+      prescription.acts.some(act => act.actCode === actCode),
   );
+  return { actCode, prescriptionId: coveringPrescription?.id ?? null };
 }

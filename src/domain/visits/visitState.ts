@@ -31,3 +31,8 @@ export function isVisitFrozen(
 ): boolean {
   return visit.invoiceId !== null && invoiceStatus !== 'draft';
 }
+
+/** A merge can leave skipReason on a visit that another phone validated, so status is checked too. */
+export function isSkippedForDayOff(visit: Visit): boolean {
+  return visit.status === 'skipped' && visit.skipReason === 'day_off';
+}
