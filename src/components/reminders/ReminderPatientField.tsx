@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listRecordsByIds } from '../../database/readRecords';
+import { getOptionalRecord } from '../../database/repositories/optionalRecord';
 import { useQuery } from '../../hooks/useQuery';
 import { formatFullName } from '../../utils/names';
 import { BottomSheet } from '../BottomSheet';
@@ -23,9 +23,8 @@ interface ReminderPatientFieldProps {
 export function ReminderPatientField({ patientId, onChange }: ReminderPatientFieldProps): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const [isOpen, setIsOpen] = useState(false);
-  const patientIds = patientId === null ? [] : [patientId];
-  const [patient] = useQuery(listRecordsByIds<'patient'>, 'patient', patientIds).data ?? [];
-  const name = patient && formatFullName(patient);
+  const patient = useQuery(getOptionalRecord<'patient'>, 'patient', patientId).data;
+  const name = patient ? formatFullName(patient) : undefined;
 
   function pickPatient({ id }: { id: string }): void {
     setIsOpen(false);

@@ -10,16 +10,21 @@ import { ActChecklist } from './ActChecklist';
 import { CareDetailFields } from './CareDetailFields';
 import { TreatmentChecklist } from './TreatmentChecklist';
 
+export type VisitFocusField = 'performedActs' | 'performedAt' | 'travel';
+
+interface VisitEditorProps {
+  entry: RoundEntry;
+  /** The field that the nurse came to fix. Its section is shown first. */
+  focusField?: VisitFocusField;
+}
+
 /** Holds no state of its own: each entry goes to the database as it is made. */
-export function VisitEditor({ entry }: { entry: RoundEntry }): ReactElement {
+export function VisitEditor({ entry, focusField = 'performedActs' }: VisitEditorProps): ReactElement {
   const { visit, patient } = entry;
   const now = useNow();
   const saveCare = useEntryAction(recordCare);
-  return (
-    <>
-      <ActChecklist visit={visit} />
-      <TreatmentChecklist entry={entry} />
-      <VisitVitals visit={visit} />
+  const startsWithActs = focusField === 'performedActs';
+  const detailFields = (
       <CareDetailFields
         details={{
           ...visit,
@@ -28,6 +33,14 @@ export function VisitEditor({ entry }: { entry: RoundEntry }): ReactElement {
         }}
         onChange={changes => saveCare(visit.id, changes)}
       />
+  );
+  return (
+    <>
+      {!startsWithActs && detailFields}
+      <ActChecklist visit={visit} />
+      <TreatmentChecklist entry={entry} />
+      <VisitVitals visit={visit} />
+      {startsWithActs && detailFields}
     </>
   );
 }

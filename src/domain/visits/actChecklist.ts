@@ -1,5 +1,6 @@
 import type { Prescription, Visit, VisitAct } from '../../api/schema';
 import type { LocalDate } from '../dates';
+import { MAX_ACT_COUNT } from '../prescriptions/prescriptionFormSchema';
 import { getEndOn } from '../scheduling/carePeriod';
 
 export interface ChecklistItem {
@@ -43,4 +44,11 @@ export function createVisitAct(actCode: string, prescriptions: Prescription[], d
       prescription.acts.some(act => act.actCode === actCode),
   );
   return { actCode, prescriptionId: coveringPrescription?.id ?? null };
+}
+
+/** The selection stops at the number of acts that one prescription can list. */
+export function toggleActCode(actCodes: string[], actCode: string): string[] {
+  return actCodes.includes(actCode)
+    ? actCodes.filter(code => code !== actCode)
+    : [...actCodes, actCode].slice(0, MAX_ACT_COUNT);
 }

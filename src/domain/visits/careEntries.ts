@@ -20,7 +20,7 @@ export interface CareDetails extends Pick<Visit, 'careLocation' | 'travel' | 'is
 
 type TravelHabit = Pick<Patient, 'usualTravel'>;
 
-function getDefaultTravel(
+export function getDefaultTravel(
   { careLocation }: Pick<Visit, 'careLocation'>,
   patient: TravelHabit,
 ): Travel | null {

@@ -49,7 +49,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
       <PatientNotices patient={patient} />
       {isSkipped && <SkippedVisitRecord visit={visit} />}
       {isFrozen && <BilledVisitRecord visit={visit} />}
-      {!isReadOnly && <VisitEditor key={visit.id} entry={entry} />}
+      {!isReadOnly && <VisitEditor entry={entry} focusField={route.params.focusField} />}
       <VisitNotes entry={entry} isVisitReadOnly={isReadOnly} />
     </Screen>
   );

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Patient } from '../../api/schema';
+import { listPrescriptions } from '../../database/repositories/prescriptions';
+import { getDatePart } from '../../domain/dates';
+import { createVisitAct, toggleActCode } from '../../domain/visits/actChecklist';
+import { getDefaultTravel } from '../../domain/visits/careEntries';
+import type { CareDetails } from '../../domain/visits/careEntries';
+import { useActCatalogue } from '../../hooks/useActCatalogue';
+import { useQuery } from '../../hooks/useQuery';
+import { formatFullName } from '../../utils/names';
+import { ActPicker } from '../acts/ActPicker';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ToggleField } from '../form/ToggleField';
+import { CareDetailFields } from '../visits/CareDetailFields';
+import { PatientNotices } from '../visits/PatientNotices';
+import { QuickBillStep } from './QuickBillStep';
+
+export interface QuickBillCare {
+  actCodes: string[];
+  details: CareDetails;
+  /** The nurse has a prescription to record, although none of the acts lacks one. */
+  hasNewPrescription: boolean;
+}
+
+interface CareStepProps {
+  patient: Patient;
+  care: QuickBillCare;
+  isSaving: boolean;
+  onChange: (care: QuickBillCare) => void;
+  onBack: () => void;
+  /** Receives the acts that go on a new prescription, if any. */
+  onContinue: (prescribedCodes: string[]) => void;
+}
+
+export function CareStep({ patient, care, isSaving, onChange, onBack, onContinue }: CareStepProps): ReactElement {
+  const { t } = useTranslation(['round', 'visit', 'common']);
+  const { actCodes, details } = care;
+  const date = getDatePart(details.performedAt);
+  const { findAct } = useActCatalogue(date);
+  const prescriptions = useQuery(listPrescriptions, patient.id).data;
+
+  const uncoveredCodes = actCodes.filter(
+    actCode =>
+      findAct(actCode)?.requiresPrescription !== false &&
+      createVisitAct(actCode, prescriptions ?? [], date).prescriptionId === null,
+  );
+  const isCovered = actCodes.length > 0 && uncoveredCodes.length === 0;
+  const prescribedCodes = isCovered && care.hasNewPrescription ? actCodes : uncoveredCodes;
+  const isLastStep = isCovered && !care.hasNewPrescription;
+
+  function changeDetails(changes: Partial<CareDetails>): void {
+    const updated = { ...details, ...changes };
+    if (updated.careLocation !== details.careLocation) {
+      updated.travel = getDefaultTravel(updated, patient);
+    }
+    onChange({ ...care, details: updated });
+  }
+
+  const button = (
+    <Button
+      label={t(isLastStep ? 'visit:validate' : 'common:actions.next')}
+      isDisabled={actCodes.length === 0 || prescriptions === undefined}
+      isLoading={isSaving}
+      onPress={() => onContinue(prescribedCodes)}
+    />
+  );
+  return (
+    <QuickBillStep title={formatFullName(patient)} stepNumber={2} stepCount={isLastStep ? 2 : 3} footer={{ onBack, button }}>
+      <PatientNotices patient={patient} />
+      <ActPicker
+        selectedCodes={actCodes}
+        onToggle={actCode => onChange({ ...care, actCodes: toggleActCode(actCodes, actCode) })}
+      />
+      {isCovered && (
+        <Card>
+          <ToggleField
+            label={t('quickBill.newPrescription')}
+            hint={t('quickBill.newPrescriptionHint')}
+            value={care.hasNewPrescription}
+            onChange={hasNewPrescription => onChange({ ...care, hasNewPrescription })}
+          />
+        </Card>
+      )}
+      <CareDetailFields details={details} onChange={changeDetails} />
+    </QuickBillStep>
+  );
+}

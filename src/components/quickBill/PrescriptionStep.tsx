@@ -1,0 +1,50 @@
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { ChoiceField } from '../form/ChoiceField';
+import { FoldableSection } from '../form/FoldableSection';
+import { PhotoField } from '../photos/PhotoField';
+import { ActFields } from '../prescriptions/ActFields';
+import { BillingFields } from '../prescriptions/BillingFields';
+import { PeriodFields } from '../prescriptions/PeriodFields';
+import { PrescriberFields } from '../prescriptions/PrescriberFields';
+import { QuickBillStep } from './QuickBillStep';
+import type { QuickPrescription } from './useQuickPrescription';
+
+interface PrescriptionStepProps {
+  patientId: string;
+  prescription: QuickPrescription;
+  onBack: () => void;
+}
+
+export function PrescriptionStep({
+  patientId,
+  prescription: { form, submit, isSeries, selectSeries },
+  onBack,
+}: PrescriptionStepProps): ReactElement {
+  const { t } = useTranslation(['round', 'visit']);
+  const photoIds = useController({ control: form.control, name: 'photoIds' }).field;
+  const button = <Button label={t('visit:validate')} isLoading={submit.isRunning} onPress={submit.run} />;
+  return (
+    <QuickBillStep title={t('quickBill.prescription')} stepNumber={3} footer={{ onBack, button }}>
+      <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
+      <PrescriberFields form={form} patientId={patientId} />
+      <ChoiceField
+        label={t('quickBill.kind')}
+        options={[
+          { value: false, label: t('quickBill.isolated') },
+          { value: true, label: t('quickBill.series') },
+        ]}
+        value={isSeries}
+        onChange={selectSeries}
+      />
+      {isSeries && <PeriodFields form={form} />}
+      {isSeries && <ActFields form={form} />}
+      <FoldableSection title={t('quickBill.mentions')} summary={t('quickBill.mentionsSummary')} glyph={ReceiptEuro}>
+        <BillingFields form={form} />
+      </FoldableSection>
+    </QuickBillStep>
+  );
+}
