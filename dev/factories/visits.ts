@@ -1,4 +1,4 @@
-import type { Reminder, Visit } from '../../src/api/schema';
+import type { Reminder, Treatment, Visit } from '../../src/api/schema';
 import { createId } from '../../src/domain/identifiers/recordIds';
 
 export function buildVisit(
@@ -37,6 +37,18 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     dueAt: '2027-01-08T12:00',
     auto: false,
     done: false,
+    ...overrides,
+  };
+}
+
+export function buildTreatment(overrides: Partial<Treatment> = {}): Treatment {
+  return {
+    id: createId(),
+    drug: 'Lovenox',
+    dose: '4000 UI',
+    schedule: '',
+    times: [],
+    endOn: '2027-01-17',
     ...overrides,
   };
 }

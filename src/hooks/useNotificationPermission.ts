@@ -10,11 +10,15 @@ interface NotificationPermissionState {
 
 export function useNotificationPermission(): NotificationPermissionState {
   const { notifications, clock } = useServices();
-  const [permission, setPermission] = useState<NotificationPermission | null>(null);
+  const [permission, setPermission] = useState<NotificationPermission | null>(
+    null,
+  );
 
   useEffect(() => {
     function readPermission(): void {
-      notifications.getPermission().then(setPermission, () => setPermission(null));
+      notifications
+        .getPermission()
+        .then(setPermission, () => setPermission(null));
     }
     readPermission();
     // No event reports a change. The clock ticks on return from the system's prompt or settings.
@@ -23,6 +27,7 @@ export function useNotificationPermission(): NotificationPermissionState {
 
   return {
     permission,
-    requestPermission: async () => setPermission(await notifications.requestPermission()),
+    requestPermission: async () =>
+      setPermission(await notifications.requestPermission()),
   };
 }

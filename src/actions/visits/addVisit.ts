@@ -20,7 +20,9 @@ export async function addVisit(
 ): Promise<string> {
   const prescriptions = await listPrescriptions(context.transaction, patientId);
   const date = getDatePart(plannedAt);
-  const plannedActs = actCodes.map(actCode => createVisitAct(actCode, prescriptions, date));
+  const plannedActs = actCodes.map(actCode =>
+    createVisitAct(actCode, prescriptions, date),
+  );
   const visit = createPlannedVisit({ patientId, plannedAt, plannedActs });
   await insertRecord(context.transaction, 'visit', visit);
   await rescoreDrafts(context, { date });

@@ -15,10 +15,12 @@ async function findOrAddFeeVisit(
   { patientId, actCode }: UnbilledDailyFee,
 ): Promise<string> {
   const entries = (await listRound(context.transaction, date)).filter(
-    ({ visit }) => visit.patientId === patientId && visit.status === 'validated',
+    ({ visit }) =>
+      visit.patientId === patientId && visit.status === 'validated',
   );
   const entry =
-    entries.find(({ invoiceStatus }) => invoiceStatus === 'draft') ?? entries[0];
+    entries.find(({ invoiceStatus }) => invoiceStatus === 'draft') ??
+    entries[0];
   if (entry === undefined) {
     throw new Error(`patient ${patientId} has no validated visit on ${date}`);
   }

@@ -52,11 +52,13 @@ export async function addPerformedAct(
   const plannedItem = buildActChecklist(visit).find(
     ({ act, isPerformed }) => act.actCode === actCode && !isPerformed,
   );
-  const act = plannedItem?.act ?? createVisitAct(
-    actCode,
-    await listPrescriptions(context.transaction, visit.patientId),
-    getDatePart(getVisitTime(visit)),
-  );
+  const act =
+    plannedItem?.act ??
+    createVisitAct(
+      actCode,
+      await listPrescriptions(context.transaction, visit.patientId),
+      getDatePart(getVisitTime(visit)),
+    );
   await recordCare(context, visitId, {
     performedActs: [...visit.performedActs, act],
   });

@@ -22,7 +22,9 @@ export async function recordCare(
   const updated = applyCareChanges(visit, patient, changes);
   const { performedActs, givenTreatments, status } = updated;
 
-  if (Math.max(performedActs.length, givenTreatments.length) > MAX_ENTRY_COUNT) {
+  if (
+    Math.max(performedActs.length, givenTreatments.length) > MAX_ENTRY_COUNT
+  ) {
     throw new UserFacingError('visit:errors.tooManyEntries', {
       limit: MAX_ENTRY_COUNT,
     });

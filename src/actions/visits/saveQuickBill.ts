@@ -36,22 +36,39 @@ async function findOrAddVisit(
   acts: VisitAct[],
 ): Promise<string> {
   const { fulfilledVisit, missedVisits } = matchPlannedVisits(
-    await listVisitsPlannedOn(context.transaction, getDatePart(performedAt), patient.id),
+    await listVisitsPlannedOn(
+      context.transaction,
+      getDatePart(performedAt),
+      patient.id,
+    ),
     { acts, performedAt, newPrescriptionId: prescription?.id ?? null },
   );
   for (const visit of missedVisits) {
     await skipVisit(context, visit.id, 'other');
   }
-  return fulfilledVisit?.id ?? addVisit(context, { patientId: patient.id, plannedAt: performedAt, actCodes });
+  return (
+    fulfilledVisit?.id ??
+    addVisit(context, {
+      patientId: patient.id,
+      plannedAt: performedAt,
+      actCodes,
+    })
+  );
 }
 
 /** Saves the patient, the prescription, the visit and its draft invoice together. Returns the invoice's id. */
-export async function saveQuickBill(context: ActionContext, bill: QuickBill): Promise<string> {
+export async function saveQuickBill(
+  context: ActionContext,
+  bill: QuickBill,
+): Promise<string> {
   const { patient, prescription, details, cardHolder } = bill;
   if (bill.isNewPatient) {
     await createPatient(context, patient);
   }
-  const prescriptions = await listPrescriptions(context.transaction, patient.id);
+  const prescriptions = await listPrescriptions(
+    context.transaction,
+    patient.id,
+  );
   if (prescription !== null) {
     await createPrescription(context, prescription);
     prescriptions.unshift(prescription);

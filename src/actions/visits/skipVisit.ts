@@ -11,7 +11,11 @@ import { rescoreDrafts } from '../billing/rescoreDrafts';
 import { getOpenVisit } from './visitGuards';
 
 /** A null skipReason restores the visits. What was entered on them is kept either way. */
-async function setSkipReason(context: ActionContext, visits: Visit[], skipReason: SkipReason | null): Promise<void> {
+async function setSkipReason(
+  context: ActionContext,
+  visits: Visit[],
+  skipReason: SkipReason | null,
+): Promise<void> {
   for (const visit of visits) {
     const openStatus = hasEnteredCare(visit) ? 'done' : 'planned';
     await updateRecord(context.transaction, 'visit', visit.id, {
@@ -20,17 +24,26 @@ async function setSkipReason(context: ActionContext, visits: Visit[], skipReason
     });
   }
   // A skipped visit hands its household's travel to the next one.
-  for (const date of new Set(visits.map(visit => getDatePart(visit.plannedAt)))) {
+  for (const date of new Set(
+    visits.map(visit => getDatePart(visit.plannedAt)),
+  )) {
     await rescoreDrafts(context, { date });
   }
 }
 
-export async function skipVisit(context: ActionContext, visitId: string, skipReason: SkipReason): Promise<void> {
+export async function skipVisit(
+  context: ActionContext,
+  visitId: string,
+  skipReason: SkipReason,
+): Promise<void> {
   const visit = await getOpenVisit(context.transaction, visitId);
   await setSkipReason(context, [visit], skipReason);
 }
 
-export async function restoreVisit(context: ActionContext, visitId: string): Promise<void> {
+export async function restoreVisit(
+  context: ActionContext,
+  visitId: string,
+): Promise<void> {
   const visit = await getRecord(context.transaction, 'visit', visitId);
   if (visit.status === 'skipped') {
     await setSkipReason(context, [visit], null);
@@ -38,13 +51,23 @@ export async function restoreVisit(context: ActionContext, visitId: string): Pro
 }
 
 /** Skips the visits of date on which no care has been entered. */
-export async function takeDayOff(context: ActionContext, date: LocalDate): Promise<void> {
+export async function takeDayOff(
+  context: ActionContext,
+  date: LocalDate,
+): Promise<void> {
   const visits = await listVisitsPlannedOn(context.transaction, date);
-  await setSkipReason(context, visits.filter(visit => visit.status === 'planned'), 'day_off');
+  await setSkipReason(
+    context,
+    visits.filter(visit => visit.status === 'planned'),
+    'day_off',
+  );
 }
 
 /** Visits that were skipped for another reason stay skipped. */
-export async function undoDayOff(context: ActionContext, date: LocalDate): Promise<void> {
+export async function undoDayOff(
+  context: ActionContext,
+  date: LocalDate,
+): Promise<void> {
   const visits = await listVisitsPlannedOn(context.transaction, date);
   await setSkipReason(context, visits.filter(isSkippedForDayOff), null);
 }

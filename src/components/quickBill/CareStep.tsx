@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../api/schema';
 import { listPrescriptions } from '../../database/repositories/prescriptions';
 import { getDatePart } from '../../domain/dates';
-import { createVisitAct, toggleActCode } from '../../domain/visits/actChecklist';
+import {
+  createVisitAct,
+  toggleActCode,
+} from '../../domain/visits/actChecklist';
 import { getDefaultTravel } from '../../domain/visits/careEntries';
 import type { CareDetails } from '../../domain/visits/careEntries';
 import { useActCatalogue } from '../../hooks/useActCatalogue';
@@ -34,7 +37,14 @@ interface CareStepProps {
   onContinue: (prescribedCodes: string[]) => void;
 }
 
-export function CareStep({ patient, care, isSaving, onChange, onBack, onContinue }: CareStepProps): ReactElement {
+export function CareStep({
+  patient,
+  care,
+  isSaving,
+  onChange,
+  onBack,
+  onContinue,
+}: CareStepProps): ReactElement {
   const { t } = useTranslation(['round', 'visit', 'common']);
   const { actCodes, details } = care;
   const date = getDatePart(details.performedAt);
@@ -44,10 +54,12 @@ export function CareStep({ patient, care, isSaving, onChange, onBack, onContinue
   const uncoveredCodes = actCodes.filter(
     actCode =>
       findAct(actCode)?.requiresPrescription !== false &&
-      createVisitAct(actCode, prescriptions ?? [], date).prescriptionId === null,
+      createVisitAct(actCode, prescriptions ?? [], date).prescriptionId ===
+        null,
   );
   const isCovered = actCodes.length > 0 && uncoveredCodes.length === 0;
-  const prescribedCodes = isCovered && care.hasNewPrescription ? actCodes : uncoveredCodes;
+  const prescribedCodes =
+    isCovered && care.hasNewPrescription ? actCodes : uncoveredCodes;
   const isLastStep = isCovered && !care.hasNewPrescription;
 
   function changeDetails(changes: Partial<CareDetails>): void {
@@ -67,11 +79,18 @@ export function CareStep({ patient, care, isSaving, onChange, onBack, onContinue
     />
   );
   return (
-    <QuickBillStep title={formatFullName(patient)} stepNumber={2} stepCount={isLastStep ? 2 : 3} footer={{ onBack, button }}>
+    <QuickBillStep
+      title={formatFullName(patient)}
+      stepNumber={2}
+      stepCount={isLastStep ? 2 : 3}
+      footer={{ onBack, button }}
+    >
       <PatientNotices patient={patient} />
       <ActPicker
         selectedCodes={actCodes}
-        onToggle={actCode => onChange({ ...care, actCodes: toggleActCode(actCodes, actCode) })}
+        onToggle={actCode =>
+          onChange({ ...care, actCodes: toggleActCode(actCodes, actCode) })
+        }
       />
       {isCovered && (
         <Card>
@@ -79,7 +98,9 @@ export function CareStep({ patient, care, isSaving, onChange, onBack, onContinue
             label={t('quickBill.newPrescription')}
             hint={t('quickBill.newPrescriptionHint')}
             value={care.hasNewPrescription}
-            onChange={hasNewPrescription => onChange({ ...care, hasNewPrescription })}
+            onChange={hasNewPrescription =>
+              onChange({ ...care, hasNewPrescription })
+            }
           />
         </Card>
       )}

@@ -9,7 +9,11 @@ import { PatientPicker } from '../patients/PatientPicker';
 import { QuickBillStep } from './QuickBillStep';
 import type { PatientChoice } from './usePatientChoice';
 
-export function PatientStep({ choice }: { choice: PatientChoice }): ReactElement {
+export function PatientStep({
+  choice,
+}: {
+  choice: PatientChoice;
+}): ReactElement {
   const { t } = useTranslation(['round', 'common']);
   if (choice.isCreating) {
     return (
@@ -19,7 +23,12 @@ export function PatientStep({ choice }: { choice: PatientChoice }): ReactElement
         stepNumber={1}
         footer={{
           onBack: () => choice.setIsCreating(false),
-          button: <Button label={t('common:actions.next')} onPress={choice.submitForm} />,
+          button: (
+            <Button
+              label={t('common:actions.next')}
+              onPress={choice.submitForm}
+            />
+          ),
         }}
       >
         <PatientFields form={choice.form} />

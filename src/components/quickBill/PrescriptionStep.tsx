@@ -25,10 +25,23 @@ export function PrescriptionStep({
   onBack,
 }: PrescriptionStepProps): ReactElement {
   const { t } = useTranslation(['round', 'visit']);
-  const photoIds = useController({ control: form.control, name: 'photoIds' }).field;
-  const button = <Button label={t('visit:validate')} isLoading={submit.isRunning} onPress={submit.run} />;
+  const photoIds = useController({
+    control: form.control,
+    name: 'photoIds',
+  }).field;
+  const button = (
+    <Button
+      label={t('visit:validate')}
+      isLoading={submit.isRunning}
+      onPress={submit.run}
+    />
+  );
   return (
-    <QuickBillStep title={t('quickBill.prescription')} stepNumber={3} footer={{ onBack, button }}>
+    <QuickBillStep
+      title={t('quickBill.prescription')}
+      stepNumber={3}
+      footer={{ onBack, button }}
+    >
       <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
       <PrescriberFields form={form} patientId={patientId} />
       <ChoiceField
@@ -42,7 +55,11 @@ export function PrescriptionStep({
       />
       {isSeries && <PeriodFields form={form} />}
       {isSeries && <ActFields form={form} />}
-      <FoldableSection title={t('quickBill.mentions')} summary={t('quickBill.mentionsSummary')} glyph={ReceiptEuro}>
+      <FoldableSection
+        title={t('quickBill.mentions')}
+        summary={t('quickBill.mentionsSummary')}
+        glyph={ReceiptEuro}
+      >
         <BillingFields form={form} />
       </FoldableSection>
     </QuickBillStep>

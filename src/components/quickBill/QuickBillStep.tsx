@@ -19,17 +19,40 @@ interface QuickBillStepProps {
   children: ReactNode;
 }
 
-export function QuickBillStep({ title, stepNumber, stepCount = 3, footer, children }: QuickBillStepProps): ReactElement {
+export function QuickBillStep({
+  title,
+  stepNumber,
+  stepCount = 3,
+  footer,
+  children,
+}: QuickBillStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen
-      header={<StepHeader title={title} stepNumber={stepNumber} stepCount={stepCount} leading={<IconButton glyph={X} label={t('actions.close')} onPress={navigation.goBack} />} />}
+      header={
+        <StepHeader
+          title={title}
+          stepNumber={stepNumber}
+          stepCount={stepCount}
+          leading={
+            <IconButton
+              glyph={X}
+              label={t('actions.close')}
+              onPress={navigation.goBack}
+            />
+          }
+        />
+      }
       footer={
         footer && (
           <Row gap="small">
             <Column fill>
-              <Button label={t('actions.back')} variant="secondary" onPress={footer.onBack} />
+              <Button
+                label={t('actions.back')}
+                variant="secondary"
+                onPress={footer.onBack}
+              />
             </Column>
             <Column style={styles.mainButton}>{footer.button}</Column>
           </Row>

@@ -20,11 +20,22 @@ import { usePatientChoice } from './usePatientChoice';
 import { useQuickPrescription } from './useQuickPrescription';
 
 /** Holds the input of all three steps, so that going back loses none of it. */
-export function QuickBillSteps({ initialPatient }: { initialPatient: Patient | null }): ReactElement {
+export function QuickBillSteps({
+  initialPatient,
+}: {
+  initialPatient: Patient | null;
+}): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const { runAction, services: { clock } } = useRuntime();
+  const {
+    runAction,
+    services: { clock },
+  } = useRuntime();
   const [subject, setSubject] = useState<QuickBillPatient | null>(
-    initialPatient && { patient: initialPatient, isNewPatient: false, cardHolder: null },
+    initialPatient && {
+      patient: initialPatient,
+      isNewPatient: false,
+      cardHolder: null,
+    },
   );
   const [isOnPrescription, setIsOnPrescription] = useState(false);
   const [care, setCare] = useState<QuickBillCare>({
@@ -44,12 +55,16 @@ export function QuickBillSteps({ initialPatient }: { initialPatient: Patient | n
     setCare({ ...care, details: { ...care.details, travel } });
   }
 
-  async function saveBill(values: PrescriptionFormValues | null): Promise<void> {
+  async function saveBill(
+    values: PrescriptionFormValues | null,
+  ): Promise<void> {
     if (subject !== null) {
       const invoiceId = await runAction(saveQuickBill, {
         ...subject,
         ...care,
-        prescription: values && toNewPrescription(subject.patient.id, values, clock.getNow()),
+        prescription:
+          values &&
+          toNewPrescription(subject.patient.id, values, clock.getNow()),
       });
       navigation.replace('BillReview', { invoiceId });
     }
@@ -65,7 +80,8 @@ export function QuickBillSteps({ initialPatient }: { initialPatient: Patient | n
       setIsOnPrescription(true);
     }
   });
-  const hasInput = patientChoice.form.formState.isDirty || care.actCodes.length > 0;
+  const hasInput =
+    patientChoice.form.formState.isDirty || care.actCodes.length > 0;
   const isSaving = finishCare.isRunning || prescription.submit.isRunning;
 
   return (
@@ -82,7 +98,11 @@ export function QuickBillSteps({ initialPatient }: { initialPatient: Patient | n
         />
       )}
       {subject !== null && isOnPrescription && (
-        <PrescriptionStep patientId={subject.patient.id} prescription={prescription} onBack={() => setIsOnPrescription(false)} />
+        <PrescriptionStep
+          patientId={subject.patient.id}
+          prescription={prescription}
+          onBack={() => setIsOnPrescription(false)}
+        />
       )}
       <UnsavedChangesGuard isActive={hasInput && !isSaving} />
     </>

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import type { QuickBillPatient } from '../../actions/visits/saveQuickBill';
 import type { Patient } from '../../api/schema';
 import { findPatientOfCard } from '../../database/repositories/cardPatients';
-import { createPatientFormSchema, toNewPatient, toPatientFormInput } from '../../domain/patients/patientFormSchema';
+import {
+  createPatientFormSchema,
+  toNewPatient,
+  toPatientFormInput,
+} from '../../domain/patients/patientFormSchema';
 import { useToday } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
@@ -21,7 +25,9 @@ export interface PatientChoice extends PatientFormProps {
 }
 
 /** The state of the patient step. A new patient is stored only with the bill. */
-export function usePatientChoice(onChoose: (choice: QuickBillPatient) => void): PatientChoice {
+export function usePatientChoice(
+  onChoose: (choice: QuickBillPatient) => void,
+): PatientChoice {
   const { database, services } = useRuntime();
   const [isCreating, setIsCreating] = useState(false);
   const [cardHolder, setCardHolder] = useState<CardHolder | null>(null);
@@ -50,7 +56,8 @@ export function usePatientChoice(onChoose: (choice: QuickBillPatient) => void): 
     form,
     isCreating,
     setIsCreating,
-    pickPatient: patient => onChoose({ patient, isNewPatient: false, cardHolder: null }),
+    pickPatient: patient =>
+      onChoose({ patient, isNewPatient: false, cardHolder: null }),
     pickCardHolder: pickCardHolder.run,
     submitForm: submit.run,
   };

@@ -30,17 +30,26 @@ export function useQuickPrescription(
   const [prescribedCodes, setPrescribedCodes] = useState<string[]>([]);
   const { form, submit } = useValidatedForm({
     schema: prescriptionFormSchema,
-    defaultValues: { ...createPrescriptionFormInput(careDate), durationDays: '1' },
+    defaultValues: {
+      ...createPrescriptionFormInput(careDate),
+      durationDays: '1',
+    },
     onSubmit,
   });
   const { getValues, setValue } = form;
 
   function resetActs(actCodes: string[], asSeries: boolean): void {
-    const time = getTimePart(asSeries ? floorToQuarterHour(performedAt) : performedAt);
+    const time = getTimePart(
+      asSeries ? floorToQuarterHour(performedAt) : performedAt,
+    );
     const scheduledActs = asSeries && isSeries ? getValues('acts') : [];
     setValue(
       'acts',
-      actCodes.map(actCode => scheduledActs.find(act => act.actCode === actCode) ?? createActInput(actCode, time)),
+      actCodes.map(
+        actCode =>
+          scheduledActs.find(act => act.actCode === actCode) ??
+          createActInput(actCode, time),
+      ),
     );
     setValue('startOn', careDate);
   }

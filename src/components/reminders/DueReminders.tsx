@@ -10,10 +10,15 @@ import { ReminderRow } from './ReminderRow';
 const MAX_ROW_COUNT = 3;
 
 /** The latest due reminders, for Today. One late visit stands for the others, whose cards are marked. */
-export function DueReminders({ entries }: { entries: ReminderEntry[] }): ReactElement | null {
+export function DueReminders({
+  entries,
+}: {
+  entries: ReminderEntry[];
+}): ReactElement | null {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation<RootNavigation>();
-  const isLateVisit = ({ reminder }: ReminderEntry): boolean => reminder.kind === 'late_visit';
+  const isLateVisit = ({ reminder }: ReminderEntry): boolean =>
+    reminder.kind === 'late_visit';
   const shownEntries = [
     ...entries.filter(isLateVisit).slice(0, 1),
     ...entries.filter(entry => !isLateVisit(entry)).reverse(),

@@ -13,7 +13,9 @@ interface NotificationPromptProps {
 }
 
 /** Says what notifications are for before the system asks, because the system asks only once. */
-export function NotificationPrompt({ explainsDenial }: NotificationPromptProps): ReactElement | null {
+export function NotificationPrompt({
+  explainsDenial,
+}: NotificationPromptProps): ReactElement | null {
   const { t } = useTranslation(['reminders', 'common']);
   const { linkOpener } = useServices();
   const { permission, requestPermission } = useNotificationPermission();
@@ -36,7 +38,10 @@ export function NotificationPrompt({ explainsDenial }: NotificationPromptProps):
         tone="primary"
         glyph={BellOff}
         message={t('permission.denied')}
-        action={{ label: t('common:actions.openSettings'), onPress: openSettings.run }}
+        action={{
+          label: t('common:actions.openSettings'),
+          onPress: openSettings.run,
+        }}
       />
     );
   }

@@ -31,21 +31,34 @@ import { ReminderPatientField } from './ReminderPatientField';
 const DEFAULT_DELAY_MINUTES = 60;
 
 /** Adds a reminder when reminder is null. */
-export function ReminderForm({ reminder }: { reminder: Reminder | null }): ReactElement {
+export function ReminderForm({
+  reminder,
+}: {
+  reminder: Reminder | null;
+}): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const navigation = useNavigation();
   const { runAction } = useRuntime();
   const { permission, requestPermission } = useNotificationPermission();
-  const defaultDueAt = floorToQuarterHour(addLocalMinutes(useNow(), DEFAULT_DELAY_MINUTES));
+  const defaultDueAt = floorToQuarterHour(
+    addLocalMinutes(useNow(), DEFAULT_DELAY_MINUTES),
+  );
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   const { form, submit } = useValidatedForm({
     schema: reminderFormSchema,
-    defaultValues: reminder ?? { text: '', dueAt: defaultDueAt, patientId: null },
+    defaultValues: reminder ?? {
+      text: '',
+      dueAt: defaultDueAt,
+      patientId: null,
+    },
     async onSubmit(values) {
       await (reminder === null
         ? runAction(createReminder, values)
-        : runAction(updateReminder, reminder.id, { ...values, done: reminder.done && values.dueAt === reminder.dueAt }));
+        : runAction(updateReminder, reminder.id, {
+            ...values,
+            done: reminder.done && values.dueAt === reminder.dueAt,
+          }));
       navigation.goBack();
       showSuccessToast(t('form.saved'));
       if (permission === 'undetermined') {
@@ -68,19 +81,41 @@ export function ReminderForm({ reminder }: { reminder: Reminder | null }): React
           title={t(reminder === null ? 'form.addTitle' : 'form.editTitle')}
           trailing={
             reminder && (
-              <IconButton glyph={Trash} color="blocking" label={t('form.delete')} onPress={() => setIsConfirmingDeletion(true)} />
+              <IconButton
+                glyph={Trash}
+                color="blocking"
+                label={t('form.delete')}
+                onPress={() => setIsConfirmingDeletion(true)}
+              />
             )
           }
         />
       }
-      footer={<Button label={t('common:actions.save')} isLoading={submit.isRunning} onPress={submit.run} />}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={submit.isRunning}
+          onPress={submit.run}
+        />
+      }
     >
       <Card gap="large">
-        <FormTextField control={control} name="text" label={t('form.text')} multiline autoFocus={reminder === null} />
+        <FormTextField
+          control={control}
+          name="text"
+          label={t('form.text')}
+          multiline
+          autoFocus={reminder === null}
+        />
         <DateTimeFields value={dueAt.value} onChange={dueAt.onChange} />
-        <ReminderPatientField patientId={patientId.value} onChange={patientId.onChange} />
+        <ReminderPatientField
+          patientId={patientId.value}
+          onChange={patientId.onChange}
+        />
       </Card>
-      <UnsavedChangesGuard isActive={formState.isDirty && !submit.isRunning && !remove.isRunning} />
+      <UnsavedChangesGuard
+        isActive={formState.isDirty && !submit.isRunning && !remove.isRunning}
+      />
       {isConfirmingDeletion && reminder !== null && (
         <ConfirmSheet
           title={t('form.deleteTitle')}

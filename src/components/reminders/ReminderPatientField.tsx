@@ -20,10 +20,17 @@ interface ReminderPatientFieldProps {
   onChange: (patientId: string | null) => void;
 }
 
-export function ReminderPatientField({ patientId, onChange }: ReminderPatientFieldProps): ReactElement {
+export function ReminderPatientField({
+  patientId,
+  onChange,
+}: ReminderPatientFieldProps): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const [isOpen, setIsOpen] = useState(false);
-  const patient = useQuery(getOptionalRecord<'patient'>, 'patient', patientId).data;
+  const patient = useQuery(
+    getOptionalRecord<'patient'>,
+    'patient',
+    patientId,
+  ).data;
   const name = patient ? formatFullName(patient) : undefined;
 
   function pickPatient({ id }: { id: string }): void {
@@ -35,17 +42,32 @@ export function ReminderPatientField({ patientId, onChange }: ReminderPatientFie
     <FieldFrame label={t('form.patient')} isOptional>
       <FieldBox isFocused={isOpen} hasError={false}>
         <Column fill>
-          <Touchable aria-label={t('form.patient')} aria-valuetext={name} onPress={() => setIsOpen(true)}>
+          <Touchable
+            aria-label={t('form.patient')}
+            aria-valuetext={name}
+            onPress={() => setIsOpen(true)}
+          >
             <Row gap="small">
               <Icon glyph={UserRound} color="secondaryText" size={18} />
-              <Typography color={name ? 'text' : 'secondaryText'}>{name ?? t('common:fields.choose')}</Typography>
+              <Typography color={name ? 'text' : 'secondaryText'}>
+                {name ?? t('common:fields.choose')}
+              </Typography>
             </Row>
           </Touchable>
         </Column>
-        {patientId !== null && <FieldBoxButton glyph={X} label={t('form.removePatient')} onPress={() => onChange(null)} />}
+        {patientId !== null && (
+          <FieldBoxButton
+            glyph={X}
+            label={t('form.removePatient')}
+            onPress={() => onChange(null)}
+          />
+        )}
       </FieldBox>
       {isOpen && (
-        <BottomSheet title={t('form.choosePatient')} onClose={() => setIsOpen(false)}>
+        <BottomSheet
+          title={t('form.choosePatient')}
+          onClose={() => setIsOpen(false)}
+        >
           <PatientPicker selectedId={patientId} onPick={pickPatient} />
         </BottomSheet>
       )}

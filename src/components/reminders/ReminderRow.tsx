@@ -9,10 +9,16 @@ import Video from 'lucide-react-native/icons/video';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { completeReminder, reopenReminder } from '../../actions/reminders/completeReminder';
+import {
+  completeReminder,
+  reopenReminder,
+} from '../../actions/reminders/completeReminder';
 import type { Reminder, ReminderKind } from '../../api/schema';
 import type { ReminderEntry } from '../../database/repositories/reminders';
-import { getEndingLastCareOn, getLateVisitPlannedAt } from '../../domain/reminders/automaticReminders';
+import {
+  getEndingLastCareOn,
+  getLateVisitPlannedAt,
+} from '../../domain/reminders/automaticReminders';
 import { useEntryAction } from '../../hooks/useEntryAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
@@ -41,9 +47,13 @@ function useReminderTitle(reminder: Reminder): string {
   const { formatTime, formatDateAs } = useFormatters();
   switch (reminder.kind) {
     case 'late_visit':
-      return t('kinds.late_visit', { time: formatTime(getLateVisitPlannedAt(reminder)) });
+      return t('kinds.late_visit', {
+        time: formatTime(getLateVisitPlannedAt(reminder)),
+      });
     case 'prescription_ending':
-      return t('kinds.prescription_ending', { date: formatDateAs(getEndingLastCareOn(reminder), 'd MMM') });
+      return t('kinds.prescription_ending', {
+        date: formatDateAs(getEndingLastCareOn(reminder), 'd MMM'),
+      });
     case 'invoice_rejected':
       return t('kinds.invoice_rejected');
     default:
@@ -51,7 +61,7 @@ function useReminderTitle(reminder: Reminder): string {
   }
 }
 
-export const ReminderRow = memoByValue(function ReminderRow({
+function ReminderRowView({
   entry: { reminder, patientName },
 }: {
   entry: ReminderEntry;
@@ -60,9 +70,16 @@ export const ReminderRow = memoByValue(function ReminderRow({
   const navigation = useNavigation<RootNavigation>();
   const { formatTime, formatDateTime } = useFormatters();
   const title = useReminderTitle(reminder);
-  const toggleDone = useEntryAction(reminder.done ? reopenReminder : completeReminder);
-  const formatDueAt = reminder.dueAt.startsWith(useToday()) ? formatTime : formatDateTime;
-  const details = [reminder.auto ? null : formatDueAt(reminder.dueAt), patientName];
+  const toggleDone = useEntryAction(
+    reminder.done ? reopenReminder : completeReminder,
+  );
+  const formatDueAt = reminder.dueAt.startsWith(useToday())
+    ? formatTime
+    : formatDateTime;
+  const details = [
+    reminder.auto ? null : formatDueAt(reminder.dueAt),
+    patientName,
+  ];
 
   function openReminder(): void {
     if (reminder.kind === 'manual') {
@@ -91,4 +108,6 @@ export const ReminderRow = memoByValue(function ReminderRow({
       />
     </Row>
   );
-});
+}
+
+export const ReminderRow = memoByValue(ReminderRowView);

@@ -42,7 +42,10 @@ export function ReminderScheduler(): null {
     }
     const allowedAlerts = permission === 'granted' ? alerts : [];
     notifications
-      .replaceSchedule(allowedAlerts.map(alert => createNotification(t, alert)), t('title'))
+      .replaceSchedule(
+        allowedAlerts.map(alert => createNotification(t, alert)),
+        t('title'),
+      )
       .catch(() => showErrorToast(t('notifications.failed')));
   }, [alerts, permission, notifications, t]);
 

@@ -20,12 +20,19 @@ interface DailyFeeFlagsProps {
   entries: RoundEntry[];
 }
 
-export function DailyFeeFlags({ date, entries }: DailyFeeFlagsProps): ReactElement[] {
+export function DailyFeeFlags({
+  date,
+  entries,
+}: DailyFeeFlagsProps): ReactElement[] {
   const { t } = useTranslation('round');
   const navigation = useNavigation<RootNavigation>();
   const { runAction } = useRuntime();
-  const feeCodes = useActCatalogue(date).acts.filter(isDailyFee).map(act => act.code);
-  const names = new Map(entries.map(({ patient }) => [patient.id, formatFullName(patient)]));
+  const feeCodes = useActCatalogue(date)
+    .acts.filter(isDailyFee)
+    .map(act => act.code);
+  const names = new Map(
+    entries.map(({ patient }) => [patient.id, formatFullName(patient)]),
+  );
   const bill = useTask(async (fee: UnbilledDailyFee) => {
     const invoiceId = await runAction(billDailyFee, date, fee);
     navigation.navigate('BillReview', { invoiceId });

@@ -31,13 +31,19 @@ interface DateSwitcherProps {
 }
 
 /** The date of the round and its progress, in which skipped visits do not count. */
-export function DateSwitcher({ date, visits, onChange }: DateSwitcherProps): ReactElement {
+export function DateSwitcher({
+  date,
+  visits,
+  onChange,
+}: DateSwitcherProps): ReactElement {
   const { t } = useTranslation('round');
   const { DateTimePicker } = useNativeViews();
   const title = useDateTitle(date);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const visitCount = visits.filter(({ status }) => status !== 'skipped').length;
-  const validatedCount = visits.filter(({ status }) => status === 'validated').length;
+  const validatedCount = visits.filter(
+    ({ status }) => status === 'validated',
+  ).length;
   const progress = t('progress', { done: validatedCount, count: visitCount });
 
   function pickDate(instant: Date): void {
@@ -48,19 +54,31 @@ export function DateSwitcher({ date, visits, onChange }: DateSwitcherProps): Rea
   return (
     <Column gap="small">
       <Row gap="none">
-        <IconButton glyph={ChevronLeft} label={t('date.previous')} onPress={() => onChange(addLocalDays(date, -1))} />
+        <IconButton
+          glyph={ChevronLeft}
+          label={t('date.previous')}
+          onPress={() => onChange(addLocalDays(date, -1))}
+        />
         <Touchable
           aria-label={t('date.choose')}
           aria-valuetext={title}
           onPress={() => setIsPickerOpen(true)}
           style={styles.date}
         >
-          <Typography variant="bodyStrong" align="center">{title}</Typography>
+          <Typography variant="bodyStrong" align="center">
+            {title}
+          </Typography>
           {visitCount > 0 && (
-            <Typography variant="secondary" align="center">{progress}</Typography>
+            <Typography variant="secondary" align="center">
+              {progress}
+            </Typography>
           )}
         </Touchable>
-        <IconButton glyph={ChevronRight} label={t('date.next')} onPress={() => onChange(addLocalDays(date, 1))} />
+        <IconButton
+          glyph={ChevronRight}
+          label={t('date.next')}
+          onPress={() => onChange(addLocalDays(date, 1))}
+        />
       </Row>
       <ProgressBar label={progress} value={validatedCount} max={visitCount} />
       {isPickerOpen && (

@@ -32,23 +32,46 @@ export function DayActions({ date, visits }: DayActionsProps): ReactElement {
   const skipDay = useEntryAction(takeDayOff);
   const restoreDay = useEntryAction(undoDayOff);
   const [isConfirming, setIsConfirming] = useState(false);
-  const plannedCount = visits.filter(({ status }) => status === 'planned').length;
+  const plannedCount = visits.filter(
+    ({ status }) => status === 'planned',
+  ).length;
   const isDayOff = visits.some(isSkippedForDayOff);
 
   return (
     <Row gap="small" wrap style={styles.actions}>
-      <Chip glyph={Plus} label={t('visit:add.title')} onPress={() => navigation.navigate('AddVisit', { date })} />
+      <Chip
+        glyph={Plus}
+        label={t('visit:add.title')}
+        onPress={() => navigation.navigate('AddVisit', { date })}
+      />
       {plannedCount > 0 && (
-        <Chip glyph={CalendarOff} label={t('dayOff.action')} onPress={() => setIsConfirming(true)} />
+        <Chip
+          glyph={CalendarOff}
+          label={t('dayOff.action')}
+          onPress={() => setIsConfirming(true)}
+        />
       )}
-      {isDayOff && <Chip glyph={Undo2} label={t('dayOff.restore')} onPress={() => restoreDay(date)} />}
+      {isDayOff && (
+        <Chip
+          glyph={Undo2}
+          label={t('dayOff.restore')}
+          onPress={() => restoreDay(date)}
+        />
+      )}
       {hasOptimizer && plannedCount > 1 && (
-        <Chip glyph={Route} label={t('optimize')} onPress={() => navigation.navigate('TourOptimizer', { date })} />
+        <Chip
+          glyph={Route}
+          label={t('optimize')}
+          onPress={() => navigation.navigate('TourOptimizer', { date })}
+        />
       )}
       {isConfirming && (
         <ConfirmSheet
           title={t('dayOff.title')}
-          message={t('dayOff.message', { count: plannedCount, date: formatLongDate(date) })}
+          message={t('dayOff.message', {
+            count: plannedCount,
+            date: formatLongDate(date),
+          })}
           confirmLabel={t('dayOff.confirm')}
           onConfirm={() => skipDay(date)}
           onClose={() => setIsConfirming(false)}

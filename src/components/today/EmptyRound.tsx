@@ -17,7 +17,20 @@ export function EmptyRound({ date }: { date: LocalDate }): ReactElement | null {
   }
   const action =
     patients.length === 0
-      ? { label: t('empty.addPatient'), onPress: () => navigation.navigate('PatientForm') }
-      : { label: t('visit:add.title'), onPress: () => navigation.navigate('AddVisit', { date }) };
-  return <EmptyState glyph={CalendarCheck} title={t('empty.title')} message={t('empty.message')} action={action} />;
+      ? {
+          label: t('empty.addPatient'),
+          onPress: () => navigation.navigate('PatientForm'),
+        }
+      : {
+          label: t('visit:add.title'),
+          onPress: () => navigation.navigate('AddVisit', { date }),
+        };
+  return (
+    <EmptyState
+      glyph={CalendarCheck}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={action}
+    />
+  );
 }

@@ -29,7 +29,9 @@ function VisitOutcome({ entry }: { entry: RoundEntry }): ReactElement {
   }
   return (
     <Column gap="tiny" align="flex-end">
-      <Typography variant="bodyStrong">{formatMoney(entry.amountCents)}</Typography>
+      <Typography variant="bodyStrong">
+        {formatMoney(entry.amountCents)}
+      </Typography>
       <InvoiceStatusBadge status={entry.invoiceStatus} />
     </Column>
   );
@@ -40,7 +42,7 @@ interface FinishedVisitCardProps {
   actSummary: string;
 }
 
-export const FinishedVisitCard = memoByValue(function FinishedVisitCard({
+function FinishedVisitCardView({
   entry,
   actSummary,
 }: FinishedVisitCardProps): ReactElement {
@@ -48,15 +50,25 @@ export const FinishedVisitCard = memoByValue(function FinishedVisitCard({
   const navigation = useNavigation<RootNavigation>();
   const { visit, patient } = entry;
   const isSkipped = visit.status === 'skipped';
-  const description = isSkipped ? t(`skipReasons.${visit.skipReason ?? 'other'}`) : actSummary;
+  const description = isSkipped
+    ? t(`skipReasons.${visit.skipReason ?? 'other'}`)
+    : actSummary;
   return (
     <Card onPress={() => navigation.navigate('Visit', { visitId: visit.id })}>
       <ListRow
         title={formatFullName(patient)}
         subtitle={`${getTimePart(getVisitTime(visit))} · ${description}`}
-        leading={isSkipped ? <IconCircle glyph={CalendarX} /> : <IconCircle glyph={Check} tone="success" />}
+        leading={
+          isSkipped ? (
+            <IconCircle glyph={CalendarX} />
+          ) : (
+            <IconCircle glyph={Check} tone="success" />
+          )
+        }
         trailing={<VisitOutcome entry={entry} />}
       />
     </Card>
   );
-});
+}
+
+export const FinishedVisitCard = memoByValue(FinishedVisitCardView);

@@ -11,13 +11,19 @@ import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 
 /** A one-line warning about income at risk. A tap leads to its remedy. */
-export function FlagRow({ glyph, label, onPress }: LabeledAction & { glyph: Glyph }): ReactElement {
+export function FlagRow({
+  glyph,
+  label,
+  onPress,
+}: LabeledAction & { glyph: Glyph }): ReactElement {
   return (
     <Touchable onPress={onPress} style={useStyles().flag}>
       <Row>
         <Icon glyph={glyph} color="advisory" />
         <Column fill>
-          <Typography variant="label" color="advisory">{label}</Typography>
+          <Typography variant="label" color="advisory">
+            {label}
+          </Typography>
         </Column>
         <Icon glyph={ChevronRight} color="advisory" />
       </Row>

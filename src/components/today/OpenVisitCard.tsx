@@ -29,7 +29,7 @@ interface OpenVisitCardProps {
   isOnLaterDay: boolean;
 }
 
-export const OpenVisitCard = memoByValue(function OpenVisitCard({
+function OpenVisitCardView({
   entry,
   actSummary,
   isNext,
@@ -42,12 +42,16 @@ export const OpenVisitCard = memoByValue(function OpenVisitCard({
     <Card>
       <Row gap="small">
         <Column fill>
-          <Touchable onPress={() => navigation.navigate('Visit', { visitId: visit.id })}>
+          <Touchable
+            onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
+          >
             <Row>
               <Avatar person={patient} />
               <Column gap="none" fill>
                 <Row gap="small" align="flex-start" justify="space-between">
-                  <Typography variant="cardTitle">{formatFullName(patient)}</Typography>
+                  <Typography variant="cardTitle">
+                    {formatFullName(patient)}
+                  </Typography>
                   <Column>
                     <Typography variant="cardTitle" color="primary">
                       {getTimePart(getVisitTime(visit))}
@@ -63,7 +67,11 @@ export const OpenVisitCard = memoByValue(function OpenVisitCard({
       </Row>
       <VisitBadges entry={entry} isLate={isLate} />
       {patient.nextVisitNote !== null && (
-        <Notice tone="advisory" glyph={StickyNote} message={patient.nextVisitNote} />
+        <Notice
+          tone="advisory"
+          glyph={StickyNote}
+          message={patient.nextVisitNote}
+        />
       )}
       {isNext && <Divider />}
       {isNext && <PatientAccess patient={patient} />}
@@ -75,4 +83,6 @@ export const OpenVisitCard = memoByValue(function OpenVisitCard({
       )}
     </Card>
   );
-});
+}
+
+export const OpenVisitCard = memoByValue(OpenVisitCardView);

@@ -66,21 +66,34 @@ export function Round({ date, entries, children }: RoundProps): ReactElement {
 
   const header = (
     <Column>
-      <RoundCounters entries={entries} onEarningsPress={() => setShowsFinished(!showsFinished)} />
-      {nextEntry && <Section title={t('nextVisit')}>{renderEntry(nextEntry)}</Section>}
+      <RoundCounters
+        entries={entries}
+        onEarningsPress={() => setShowsFinished(!showsFinished)}
+      />
+      {nextEntry && (
+        <Section title={t('nextVisit')}>{renderEntry(nextEntry)}</Section>
+      )}
       {isOver && visits.some(({ status }) => status === 'validated') && (
         <Notice tone="success" message={t('finished.all')} />
       )}
       <SyncStatusBanner />
       {children}
       <DailyFeeFlags date={date} entries={entries} />
-      {entries.length === 0 ? <EmptyRound date={date} /> : <DayActions date={date} visits={visits} />}
+      {entries.length === 0 ? (
+        <EmptyRound date={date} />
+      ) : (
+        <DayActions date={date} visits={visits} />
+      )}
       {!isOver && finishedCount > 0 && (
         <Button
           variant="text"
           isCompact
           glyph={showsFinished ? ChevronUp : ChevronDown}
-          label={showsFinished ? t('finished.hide') : t('finished.show', { count: finishedCount })}
+          label={
+            showsFinished
+              ? t('finished.hide')
+              : t('finished.show', { count: finishedCount })
+          }
           onPress={() => setShowsFinished(!showsFinished)}
         />
       )}

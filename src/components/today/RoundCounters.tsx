@@ -19,15 +19,22 @@ interface RoundCountersProps {
 }
 
 /** The day's earnings, and the claims of any day that wait for the nurse or the network. */
-export function RoundCounters({ entries, onEarningsPress }: RoundCountersProps): ReactElement {
+export function RoundCounters({
+  entries,
+  onEarningsPress,
+}: RoundCountersProps): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation<TabScreenProps<'Today'>['navigation']>();
   const { formatMoney } = useFormatters();
   const draftCount = useQuery(countInvoices, ['draft']).data ?? 0;
   const queuedCount = useQuery(countInvoices, ['queued']).data ?? 0;
   const rejectedCount = useQuery(countInvoices, ['rejected']).data ?? 0;
-  const earningsCents = entries.reduce((sum, entry) => sum + entry.amountCents, 0);
-  const openClaims = (status: InvoiceStatus): void => navigation.navigate('Claims', { screen: status });
+  const earningsCents = entries.reduce(
+    (sum, entry) => sum + entry.amountCents,
+    0,
+  );
+  const openClaims = (status: InvoiceStatus): void =>
+    navigation.navigate('Claims', { screen: status });
 
   return (
     <Row gap="small" align="stretch">

@@ -20,7 +20,9 @@ function PeriodHeading({ period }: { period: RoundPeriod }): ReactElement {
   return (
     <Row gap="small" style={styles.heading}>
       <Icon glyph={period === 'morning' ? Sunrise : Sunset} />
-      <Typography variant="cardTitle" role="heading">{t(`periods.${period}`)}</Typography>
+      <Typography variant="cardTitle" role="heading">
+        {t(`periods.${period}`)}
+      </Typography>
     </Row>
   );
 }
@@ -35,22 +37,34 @@ interface RoundListProps {
 }
 
 /** The visits of a day, under a heading for the morning and one for the evening. */
-export function RoundList({ entries, renderEntry, header, footer, scrollKey }: RoundListProps): ReactElement {
+export function RoundList({
+  entries,
+  renderEntry,
+  header,
+  footer,
+  scrollKey,
+}: RoundListProps): ReactElement {
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
-  const items = [...groupBy(entries, ({ visit }) => getRoundPeriod(visit))].flatMap(
-    ([period, periodEntries]) => [period, ...periodEntries],
-  );
+  const items = [
+    ...groupBy(entries, ({ visit }) => getRoundPeriod(visit)),
+  ].flatMap(([period, periodEntries]) => [period, ...periodEntries]);
 
   return (
     <FlatList<RoundPeriod | RoundEntry>
       ref={listRef}
       data={items}
       keyExtractor={item => (typeof item === 'string' ? item : item.visit.id)}
-      renderItem={({ item }) => (typeof item === 'string' ? <PeriodHeading period={item} /> : renderEntry(item))}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <PeriodHeading period={item} />
+        ) : (
+          renderEntry(item)
+        )
+      }
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"

@@ -18,14 +18,19 @@ interface TodayHeaderProps {
   children: ReactNode;
 }
 
-export function TodayHeader({ dueReminderCount, children }: TodayHeaderProps): ReactElement {
+export function TodayHeader({
+  dueReminderCount,
+  children,
+}: TodayHeaderProps): ReactElement {
   const { t } = useTranslation(['round', 'reminders']);
   const navigation = useNavigation<RootNavigation>();
   const nurse = useQuery(findProfile).data ?? { firstName: '', lastName: '' };
   const isEvening = getTimePart(useNow()) >= EVENING_GREETING_TIME;
   return (
     <ScreenHeader
-      title={t(isEvening ? 'greeting.evening' : 'greeting.morning', { name: nurse.firstName })}
+      title={t(isEvening ? 'greeting.evening' : 'greeting.morning', {
+        name: nurse.firstName,
+      })}
       leading={<Avatar person={nurse} />}
       trailing={
         <IconButton

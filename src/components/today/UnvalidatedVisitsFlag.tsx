@@ -39,10 +39,15 @@ export function UnvalidatedVisitsFlag({
       <FlagRow
         glyph={ClipboardClock}
         label={t('unvalidated.flag', { count })}
-        onPress={() => (days.length === 1 ? selectDate(latestDay.date) : setIsListOpen(true))}
+        onPress={() =>
+          days.length === 1 ? selectDate(latestDay.date) : setIsListOpen(true)
+        }
       />
       {isListOpen && (
-        <BottomSheet title={t('unvalidated.title')} onClose={() => setIsListOpen(false)}>
+        <BottomSheet
+          title={t('unvalidated.title')}
+          onClose={() => setIsListOpen(false)}
+        >
           {days.slice(0, MAX_LISTED_DAY_COUNT).map(({ date, visitCount }) => (
             <ListRow
               key={date}

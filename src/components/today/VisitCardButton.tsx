@@ -17,13 +17,17 @@ interface VisitCardButtonProps {
 }
 
 /** Validates a routine visit. A treatment must be ticked as given, so its visit opens instead. */
-export function VisitCardButton({ entry: { visit, dueTreatments }, isNext }: VisitCardButtonProps): ReactElement {
+export function VisitCardButton({
+  entry: { visit, dueTreatments },
+  isNext,
+}: VisitCardButtonProps): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation<RootNavigation>();
   const { runAction } = useRuntime();
   const isInProgress = visit.status === 'done';
 
-  const openVisit = (): void => navigation.navigate('Visit', { visitId: visit.id });
+  const openVisit = (): void =>
+    navigation.navigate('Visit', { visitId: visit.id });
   const complete = useTask(async () => {
     // The next patient's button takes this position at once; a double tap must not reach it.
     if (!navigation.isFocused()) {

@@ -2,7 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addPerformedAct, tickAct, tickAllActs } from '../../actions/visits/performedActs';
+import {
+  addPerformedAct,
+  tickAct,
+  tickAllActs,
+} from '../../actions/visits/performedActs';
 import type { Visit } from '../../api/schema';
 import { buildActChecklist } from '../../domain/visits/actChecklist';
 import { useActCatalogue } from '../../hooks/useActCatalogue';
@@ -28,17 +32,24 @@ export function ActChecklist({ visit }: { visit: Visit }): ReactElement {
   return (
     <Section
       title={t('acts.title')}
-      action={{ label: t('acts.allDone'), onPress: () => saveAllTicks(visit.id) }}
+      action={{
+        label: t('acts.allDone'),
+        onPress: () => saveAllTicks(visit.id),
+      }}
     >
-      {buildActChecklist(visit).map(({ act: { actCode }, isPlanned, isPerformed }, index) => (
-        <SelectableCard
-          key={index}
-          title={getActLabel(actCode)}
-          subtitle={isPlanned ? undefined : t('acts.added')}
-          isSelected={isPerformed}
-          onPress={() => saveTick(visit.id, { index, actCode, isPerformed: !isPerformed })}
-        />
-      ))}
+      {buildActChecklist(visit).map(
+        ({ act: { actCode }, isPlanned, isPerformed }, index) => (
+          <SelectableCard
+            key={index}
+            title={getActLabel(actCode)}
+            subtitle={isPlanned ? undefined : t('acts.added')}
+            isSelected={isPerformed}
+            onPress={() =>
+              saveTick(visit.id, { index, actCode, isPerformed: !isPerformed })
+            }
+          />
+        ),
+      )}
       <Button
         label={t('acts.add')}
         glyph={Plus}
@@ -46,7 +57,12 @@ export function ActChecklist({ visit }: { visit: Visit }): ReactElement {
         isCompact
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && <ActPickerSheet onPick={addAct} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ActPickerSheet
+          onPick={addAct}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -26,12 +26,17 @@ interface AddVisitFormProps {
   date?: LocalDate;
 }
 
-export function AddVisitForm({ patient, date }: AddVisitFormProps): ReactElement {
+export function AddVisitForm({
+  patient,
+  date,
+}: AddVisitFormProps): ReactElement {
   const { t } = useTranslation('visit');
   const navigation = useNavigation();
   const { runAction } = useRuntime();
   const now = useNow();
-  const [plannedAt, setPlannedAt] = useState(joinDateAndTime(date ?? getDatePart(now), getTimePart(now)));
+  const [plannedAt, setPlannedAt] = useState(
+    joinDateAndTime(date ?? getDatePart(now), getTimePart(now)),
+  );
   const [actCodes, setActCodes] = useState<string[]>([]);
   const save = useTask(async () => {
     await runAction(addVisit, { patientId: patient.id, plannedAt, actCodes });
@@ -41,14 +46,27 @@ export function AddVisitForm({ patient, date }: AddVisitFormProps): ReactElement
 
   return (
     <Screen
-      header={<ScreenHeader title={t('add.title')} subtitle={formatFullName(patient)} />}
+      header={
+        <ScreenHeader
+          title={t('add.title')}
+          subtitle={formatFullName(patient)}
+        />
+      }
       footer={
-        <Button label={t('add.confirm')} isDisabled={actCodes.length === 0} isLoading={save.isRunning} onPress={save.run} />
+        <Button
+          label={t('add.confirm')}
+          isDisabled={actCodes.length === 0}
+          isLoading={save.isRunning}
+          onPress={save.run}
+        />
       }
     >
       <DateTimeFields value={plannedAt} onChange={setPlannedAt} />
       <Section title={t('acts.title')}>
-        <ActPicker selectedCodes={actCodes} onToggle={actCode => setActCodes(toggleActCode(actCodes, actCode))} />
+        <ActPicker
+          selectedCodes={actCodes}
+          onToggle={actCode => setActCodes(toggleActCode(actCodes, actCode))}
+        />
       </Section>
       <UnsavedChangesGuard isActive={actCodes.length > 0 && !save.isRunning} />
     </Screen>

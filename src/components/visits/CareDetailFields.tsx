@@ -17,21 +17,33 @@ interface CareDetailFieldsProps {
   onChange: (changes: Partial<CareDetails>) => void;
 }
 
-export function CareDetailFields({ details, onChange }: CareDetailFieldsProps): ReactElement {
+export function CareDetailFields({
+  details,
+  onChange,
+}: CareDetailFieldsProps): ReactElement {
   const { t } = useTranslation(['visit', 'common']);
   return (
     <Section title={t('details.title')}>
       <Card>
         {details.careLocation === 'home' && (
           <>
-            <TravelField value={details.travel} onChange={travel => onChange({ travel })} />
+            <TravelField
+              value={details.travel}
+              onChange={travel => onChange({ travel })}
+            />
             <Divider />
           </>
         )}
-        <DateTimeFields value={details.performedAt} onChange={performedAt => onChange({ performedAt })} />
+        <DateTimeFields
+          value={details.performedAt}
+          onChange={performedAt => onChange({ performedAt })}
+        />
         <ChoiceField
           label={t('details.careLocation')}
-          options={CARE_LOCATIONS.map(value => ({ value, label: t(`common:careLocations.${value}`) }))}
+          options={CARE_LOCATIONS.map(value => ({
+            value,
+            label: t(`common:careLocations.${value}`),
+          }))}
           value={details.careLocation}
           onChange={careLocation => onChange({ careLocation })}
         />

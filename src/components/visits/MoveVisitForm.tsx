@@ -16,7 +16,10 @@ interface MoveVisitFormProps {
   onDone: () => void;
 }
 
-export function MoveVisitForm({ visit, onDone }: MoveVisitFormProps): ReactElement {
+export function MoveVisitForm({
+  visit,
+  onDone,
+}: MoveVisitFormProps): ReactElement {
   const { t } = useTranslation('visit');
   const { runAction } = useRuntime();
   const { formatLongDate, formatTime } = useFormatters();
@@ -25,13 +28,20 @@ export function MoveVisitForm({ visit, onDone }: MoveVisitFormProps): ReactEleme
     await runAction(moveVisit, visit.id, plannedAt);
     onDone();
     showSuccessToast(
-      t('move.done', { date: formatLongDate(plannedAt), time: formatTime(plannedAt) }),
+      t('move.done', {
+        date: formatLongDate(plannedAt),
+        time: formatTime(plannedAt),
+      }),
     );
   });
   return (
     <>
       <DateTimeFields value={plannedAt} onChange={setPlannedAt} />
-      <Button label={t('move.confirm')} isLoading={move.isRunning} onPress={move.run} />
+      <Button
+        label={t('move.confirm')}
+        isLoading={move.isRunning}
+        onPress={move.run}
+      />
     </>
   );
 }

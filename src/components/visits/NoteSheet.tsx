@@ -36,7 +36,10 @@ export function NoteSheet({
   const typedNote = text.trim() || null;
 
   useEffect(() => {
-    const timer = setTimeout(() => saveNote(recordId, typedNote), SAVE_DELAY_MS);
+    const timer = setTimeout(
+      () => saveNote(recordId, typedNote),
+      SAVE_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [saveNote, recordId, typedNote]);
 
@@ -49,7 +52,9 @@ export function NoteSheet({
     <BottomSheet
       title={title}
       onClose={saveAndClose}
-      footer={<Button label={t('common:actions.save')} onPress={saveAndClose} />}
+      footer={
+        <Button label={t('common:actions.save')} onPress={saveAndClose} />
+      }
     >
       <TextField
         label={t('notes.field')}

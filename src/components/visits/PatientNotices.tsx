@@ -7,13 +7,21 @@ import { useEntryAction } from '../../hooks/useEntryAction';
 import { Notice } from '../Notice';
 
 /** What to know before giving care: allergies, and the note left at an earlier visit. */
-export function PatientNotices({ patient }: { patient: Patient }): ReactElement {
+export function PatientNotices({
+  patient,
+}: {
+  patient: Patient;
+}): ReactElement {
   const { t } = useTranslation('visit');
   const saveNote = useEntryAction(saveNextVisitNote);
   return (
     <>
       {patient.allergies !== null && (
-        <Notice tone="blocking" title={t('allergies')} message={patient.allergies} />
+        <Notice
+          tone="blocking"
+          title={t('allergies')}
+          message={patient.allergies}
+        />
       )}
       {patient.nextVisitNote !== null && (
         <Notice
@@ -21,7 +29,10 @@ export function PatientNotices({ patient }: { patient: Patient }): ReactElement 
           glyph={StickyNote}
           title={t('notes.toRemember')}
           message={patient.nextVisitNote}
-          action={{ label: t('notes.clear'), onPress: () => saveNote(patient.id, null) }}
+          action={{
+            label: t('notes.clear'),
+            onPress: () => saveNote(patient.id, null),
+          }}
         />
       )}
     </>

@@ -8,14 +8,22 @@ import { showSuccessToast } from '../../utils/toasts';
 import { Button } from '../Button';
 import { Typography } from '../Typography';
 
-const SKIP_REASONS: SkipReason[] = ['patient_absent', 'hospitalized', 'refused', 'other'];
+const SKIP_REASONS: SkipReason[] = [
+  'patient_absent',
+  'hospitalized',
+  'refused',
+  'other',
+];
 
 interface SkipVisitFormProps {
   visit: Visit;
   onDone: () => void;
 }
 
-export function SkipVisitForm({ visit, onDone }: SkipVisitFormProps): ReactElement {
+export function SkipVisitForm({
+  visit,
+  onDone,
+}: SkipVisitFormProps): ReactElement {
   const { t } = useTranslation('visit');
   const { runAction } = useRuntime();
   const skip = useTask(async (reason: SkipReason) => {

@@ -27,7 +27,10 @@ interface TravelFieldProps {
   onChange: (travel: Travel | null) => void;
 }
 
-export function TravelField({ value, onChange }: TravelFieldProps): ReactElement {
+export function TravelField({
+  value,
+  onChange,
+}: TravelFieldProps): ReactElement {
   const { t } = useTranslation('visit');
   const profile = useQuery(findProfile).data;
   const summary = useTravelSummary(value);

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Travel, TravelZone } from '../../api/schema';
-import { TRAVEL_ZONES, travelFormSchema } from '../../domain/visits/travelFormSchema';
+import {
+  TRAVEL_ZONES,
+  travelFormSchema,
+} from '../../domain/visits/travelFormSchema';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { BottomSheet } from '../BottomSheet';
@@ -18,7 +21,12 @@ interface TravelSheetProps {
   onClose: () => void;
 }
 
-export function TravelSheet({ travel, defaultZone, onSave, onClose }: TravelSheetProps): ReactElement {
+export function TravelSheet({
+  travel,
+  defaultZone,
+  onSave,
+  onClose,
+}: TravelSheetProps): ReactElement {
   const { t } = useTranslation(['visit', 'common']);
   const { formatNumber } = useFormatters();
 
@@ -46,7 +54,11 @@ export function TravelSheet({ travel, defaultZone, onSave, onClose }: TravelShee
         <>
           <Button label={t('common:actions.save')} onPress={submit.run} />
           {travel !== null && (
-            <Button label={t('travel.remove')} variant="text" onPress={() => closeAndSave(null)} />
+            <Button
+              label={t('travel.remove')}
+              variant="text"
+              onPress={() => closeAndSave(null)}
+            />
           )}
         </>
       }
@@ -55,7 +67,10 @@ export function TravelSheet({ travel, defaultZone, onSave, onClose }: TravelShee
         control={control}
         name="zone"
         label={t('travel.zone')}
-        options={TRAVEL_ZONES.map(zone => ({ value: zone, label: t(`common:zones.${zone}`) }))}
+        options={TRAVEL_ZONES.map(zone => ({
+          value: zone,
+          label: t(`common:zones.${zone}`),
+        }))}
       />
       <FormTextField
         control={control}

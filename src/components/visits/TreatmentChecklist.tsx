@@ -27,12 +27,20 @@ function listItems({ visit, dueTreatments }: RoundEntry): TreatmentItem[] {
   }
   for (const treatment of visit.givenTreatments) {
     const instructions = items.get(treatment.treatmentId)?.instructions ?? '';
-    items.set(treatment.treatmentId, { treatment, instructions, isGiven: true });
+    items.set(treatment.treatmentId, {
+      treatment,
+      instructions,
+      isGiven: true,
+    });
   }
   return [...items.values()];
 }
 
-export function TreatmentChecklist({ entry }: { entry: RoundEntry }): ReactElement | null {
+export function TreatmentChecklist({
+  entry,
+}: {
+  entry: RoundEntry;
+}): ReactElement | null {
   const { t } = useTranslation('visit');
   const saveTick = useEntryAction(tickTreatment);
   const items = listItems(entry);

@@ -13,7 +13,10 @@ interface UndoValidationFormProps {
   onDone: () => void;
 }
 
-export function UndoValidationForm({ visit, onDone }: UndoValidationFormProps): ReactElement {
+export function UndoValidationForm({
+  visit,
+  onDone,
+}: UndoValidationFormProps): ReactElement {
   const { t } = useTranslation('visit');
   const { runAction } = useRuntime();
   const undo = useTask(async () => {
@@ -23,8 +26,14 @@ export function UndoValidationForm({ visit, onDone }: UndoValidationFormProps): 
   });
   return (
     <>
-      <Typography color="secondaryText">{t('undoValidation.message')}</Typography>
-      <Button label={t('undoValidation.confirm')} isLoading={undo.isRunning} onPress={undo.run} />
+      <Typography color="secondaryText">
+        {t('undoValidation.message')}
+      </Typography>
+      <Button
+        label={t('undoValidation.confirm')}
+        isLoading={undo.isRunning}
+        onPress={undo.run}
+      />
     </>
   );
 }

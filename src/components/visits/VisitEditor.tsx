@@ -19,20 +19,23 @@ interface VisitEditorProps {
 }
 
 /** Holds no state of its own: each entry goes to the database as it is made. */
-export function VisitEditor({ entry, focusField = 'performedActs' }: VisitEditorProps): ReactElement {
+export function VisitEditor({
+  entry,
+  focusField = 'performedActs',
+}: VisitEditorProps): ReactElement {
   const { visit, patient } = entry;
   const now = useNow();
   const saveCare = useEntryAction(recordCare);
   const startsWithActs = focusField === 'performedActs';
   const detailFields = (
-      <CareDetailFields
-        details={{
-          ...visit,
-          performedAt: resolvePerformedAt(visit, now),
-          travel: getVisitTravel(visit, patient),
-        }}
-        onChange={changes => saveCare(visit.id, changes)}
-      />
+    <CareDetailFields
+      details={{
+        ...visit,
+        performedAt: resolvePerformedAt(visit, now),
+        travel: getVisitTravel(visit, patient),
+      }}
+      onChange={changes => saveCare(visit.id, changes)}
+    />
   );
   return (
     <>

@@ -11,7 +11,11 @@ import type { RootNavigation } from '../../navigation/types';
 import { showSuccessToast } from '../../utils/toasts';
 import { Button } from '../Button';
 
-export function VisitMainButton({ entry: { visit, invoiceStatus } }: { entry: RoundEntry }): ReactElement {
+export function VisitMainButton({
+  entry: { visit, invoiceStatus },
+}: {
+  entry: RoundEntry;
+}): ReactElement {
   const { t } = useTranslation('visit');
   const navigation = useNavigation<RootNavigation>();
   const { runAction } = useRuntime();
@@ -30,7 +34,18 @@ export function VisitMainButton({ entry: { visit, invoiceStatus } }: { entry: Ro
   }
   if (visit.invoiceId !== null && isVisitFrozen(visit, invoiceStatus)) {
     const params = { invoiceId: visit.invoiceId };
-    return <Button label={t('viewClaim')} onPress={() => navigation.navigate('ClaimDetail', params)} />;
+    return (
+      <Button
+        label={t('viewClaim')}
+        onPress={() => navigation.navigate('ClaimDetail', params)}
+      />
+    );
   }
-  return <Button label={t('validate')} isLoading={validate.isRunning} onPress={validate.run} />;
+  return (
+    <Button
+      label={t('validate')}
+      isLoading={validate.isRunning}
+      onPress={validate.run}
+    />
+  );
 }

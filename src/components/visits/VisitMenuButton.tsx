@@ -7,7 +7,11 @@ import { formatFullName } from '../../utils/names';
 import { IconButton } from '../IconButton';
 import { VisitMenuSheet } from './VisitMenuSheet';
 
-export function VisitMenuButton({ entry }: { entry: RoundEntry }): ReactElement {
+export function VisitMenuButton({
+  entry,
+}: {
+  entry: RoundEntry;
+}): ReactElement {
   const { t } = useTranslation('visit');
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -18,7 +22,9 @@ export function VisitMenuButton({ entry }: { entry: RoundEntry }): ReactElement 
         label={t('menu.open', { name: formatFullName(entry.patient) })}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <VisitMenuSheet entry={entry} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <VisitMenuSheet entry={entry} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -40,7 +40,10 @@ interface VisitMenuSheetProps {
 }
 
 /** The chosen command's form replaces the menu within the same sheet. */
-export function VisitMenuSheet({ entry, onClose }: VisitMenuSheetProps): ReactElement {
+export function VisitMenuSheet({
+  entry,
+  onClose,
+}: VisitMenuSheetProps): ReactElement {
   const { t } = useTranslation('visit');
   const navigation = useNavigation<RootNavigation>();
   const [chosenCommand, setChosenCommand] = useState<Command | null>(null);

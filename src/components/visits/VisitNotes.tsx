@@ -3,9 +3,11 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveNextVisitNote, saveVisitNote } from '../../actions/visits/visitNotes';
+import {
+  saveNextVisitNote,
+  saveVisitNote,
+} from '../../actions/visits/visitNotes';
 import type { RoundEntry } from '../../database/repositories/round';
-import { useEntryAction } from '../../hooks/useEntryAction';
 import type { Glyph } from '../Icon';
 import { IconCircle } from '../IconCircle';
 import { ListRow } from '../ListRow';
@@ -22,7 +24,11 @@ interface NoteRowProps extends NoteProps {
   isReadOnly?: boolean;
 }
 
-function NoteRow({ glyph, isReadOnly, ...noteProps }: NoteRowProps): ReactElement {
+function NoteRow({
+  glyph,
+  isReadOnly,
+  ...noteProps
+}: NoteRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -43,7 +49,10 @@ interface VisitNotesProps {
   isVisitReadOnly: boolean;
 }
 
-export function VisitNotes({ entry: { visit, patient }, isVisitReadOnly }: VisitNotesProps): ReactElement {
+export function VisitNotes({
+  entry: { visit, patient },
+  isVisitReadOnly,
+}: VisitNotesProps): ReactElement {
   const { t } = useTranslation('visit');
   return (
     <MenuSection title={t('notes.title')}>

@@ -28,15 +28,29 @@ export function BilledVisitRecord({ visit }: { visit: Visit }): ReactElement {
       <Notice tone="primary" glyph={Lock} message={t('frozen')} />
       <MenuSection title={t('acts.performed')}>
         {visit.performedActs.map(({ actCode }, index) => (
-          <ListRow key={index} title={getActLabel(actCode)} leading={<IconCircle glyph={Check} tone="success" />} />
+          <ListRow
+            key={index}
+            title={getActLabel(actCode)}
+            leading={<IconCircle glyph={Check} tone="success" />}
+          />
         ))}
         {visit.givenTreatments.map(({ treatmentId, drug, dose }) => (
-          <ListRow key={treatmentId} title={drug} subtitle={dose} leading={<IconCircle glyph={Pill} tone="info" />} />
+          <ListRow
+            key={treatmentId}
+            title={drug}
+            subtitle={dose}
+            leading={<IconCircle glyph={Pill} tone="info" />}
+          />
         ))}
       </MenuSection>
       <Card>
-        <DetailRow label={t('details.careLocation')} value={t(`common:careLocations.${visit.careLocation}`)} />
-        {travelSummary !== undefined && <DetailRow label={t('travel.title')} value={travelSummary} />}
+        <DetailRow
+          label={t('details.careLocation')}
+          value={t(`common:careLocations.${visit.careLocation}`)}
+        />
+        {travelSummary !== undefined && (
+          <DetailRow label={t('travel.title')} value={travelSummary} />
+        )}
         {visit.isUrgent && (
           <Row>
             <Badge label={t('details.urgent')} tone="advisory" />
@@ -61,7 +75,11 @@ export function SkippedVisitRecord({ visit }: { visit: Visit }): ReactElement {
       />
       <MenuSection title={t('acts.planned')}>
         {visit.plannedActs.map(({ actCode }, index) => (
-          <ListRow key={index} title={getActLabel(actCode)} leading={<IconCircle glyph={Minus} />} />
+          <ListRow
+            key={index}
+            title={getActLabel(actCode)}
+            leading={<IconCircle glyph={Minus} />}
+          />
         ))}
       </MenuSection>
     </>

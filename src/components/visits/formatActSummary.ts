@@ -10,7 +10,9 @@ export function formatActSummary(
     visit.status === 'validated' ? visit.performedActs : visit.plannedActs;
   return [...groupBy(acts, act => act.actCode)]
     .map(([actCode, { length }]) =>
-      length === 1 ? getActLabel(actCode) : `${getActLabel(actCode)} × ${length}`,
+      length === 1
+        ? getActLabel(actCode)
+        : `${getActLabel(actCode)} × ${length}`,
     )
     .join(' · ');
 }

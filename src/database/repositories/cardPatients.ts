@@ -5,7 +5,10 @@ import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
 
 /** A family shares one SSN, and twins a birth date too, so the first name is compared as well. */
-export async function findPatientOfCard(reader: Reader, holder: CardHolder): Promise<Patient | null> {
+export async function findPatientOfCard(
+  reader: Reader,
+  holder: CardHolder,
+): Promise<Patient | null> {
   const rows = await reader
     .selectFrom('patient')
     .selectAll()

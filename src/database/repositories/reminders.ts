@@ -1,5 +1,9 @@
 import type { Reminder } from '../../api/schema';
-import { addLocalDays, countMinutesBetween, getDatePart } from '../../domain/dates';
+import {
+  addLocalDays,
+  countMinutesBetween,
+  getDatePart,
+} from '../../domain/dates';
 import type { LocalDate, LocalDateTime } from '../../domain/dates';
 import { isReminderDue } from '../../domain/reminders/automaticReminders';
 import { planAlerts } from '../../domain/reminders/planAlerts';

@@ -48,7 +48,9 @@ function dropRepeatedDelays(
 ): Reminder[] {
   const knownDelayTimes = lastDelayAt === null ? [] : [lastDelayAt];
   const keptReminders = reminders.filter(({ kind }) => kind !== 'late_visit');
-  for (const reminder of reminders.filter(({ kind }) => kind === 'late_visit')) {
+  for (const reminder of reminders.filter(
+    ({ kind }) => kind === 'late_visit',
+  )) {
     const isNewDelay = knownDelayTimes.every(
       time =>
         countMinutesBetween(time, reminder.dueAt) >=

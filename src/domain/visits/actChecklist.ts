@@ -36,7 +36,11 @@ export function buildActChecklist({
 }
 
 /** Links an act to the first of prescriptions that lists it and is valid on date, if any. */
-export function createVisitAct(actCode: string, prescriptions: Prescription[], date: LocalDate): VisitAct {
+export function createVisitAct(
+  actCode: string,
+  prescriptions: Prescription[],
+  date: LocalDate,
+): VisitAct {
   const coveringPrescription = prescriptions.find(
     prescription =>
       prescription.startOn <= date &&

@@ -14,7 +14,10 @@ export type CareEntries = Pick<
 >;
 
 /** When, where and how the care was given. */
-export interface CareDetails extends Pick<Visit, 'careLocation' | 'travel' | 'isUrgent'> {
+export interface CareDetails extends Pick<
+  Visit,
+  'careLocation' | 'travel' | 'isUrgent'
+> {
   performedAt: LocalDateTime;
 }
 

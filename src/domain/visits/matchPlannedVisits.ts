@@ -30,17 +30,27 @@ export function matchPlannedVisits(
   const candidates = dayVisits.filter(
     visit =>
       isVisitOpen(visit) &&
-      [...visit.plannedActs, ...visit.performedActs].every(visitAct => acts.some(act => dequal(act, visitAct))),
+      [...visit.plannedActs, ...visit.performedActs].every(visitAct =>
+        acts.some(act => dequal(act, visitAct)),
+      ),
   );
   const newVisits = candidates.filter(
     ({ plannedActs }) =>
-      newPrescriptionId !== null && plannedActs.every(act => act.prescriptionId === newPrescriptionId),
+      newPrescriptionId !== null &&
+      plannedActs.every(act => act.prescriptionId === newPrescriptionId),
   );
   const latestTime = addLocalMinutes(performedAt, MAX_MINUTES_EARLY);
   const fulfilledVisit =
-    findNearestVisit(candidates.filter(visit => visit.plannedAt <= latestTime), performedAt) ?? newVisits[0];
+    findNearestVisit(
+      candidates.filter(visit => visit.plannedAt <= latestTime),
+      performedAt,
+    ) ?? newVisits[0];
   return {
     fulfilledVisit,
-    missedVisits: newVisits.filter(visit => fulfilledVisit !== undefined && visit.plannedAt < fulfilledVisit.plannedAt),
+    missedVisits: newVisits.filter(
+      visit =>
+        fulfilledVisit !== undefined &&
+        visit.plannedAt < fulfilledVisit.plannedAt,
+    ),
   };
 }

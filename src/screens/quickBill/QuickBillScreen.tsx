@@ -7,9 +7,15 @@ import { getOptionalRecord } from '../../database/repositories/optionalRecord';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-export function QuickBillScreen({ route }: ScreenProps<'QuickBill'>): ReactElement {
+export function QuickBillScreen({
+  route,
+}: ScreenProps<'QuickBill'>): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(getOptionalRecord<'patient'>, 'patient', route.params?.patientId);
+  const query = useQuery(
+    getOptionalRecord<'patient'>,
+    'patient',
+    route.params?.patientId,
+  );
   if (query.data === undefined) {
     return (
       <QuickBillStep title={t('tabs.QuickBill')} stepNumber={1}>

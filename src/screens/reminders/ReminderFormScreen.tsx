@@ -8,9 +8,15 @@ import { getOptionalRecord } from '../../database/repositories/optionalRecord';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): ReactElement {
+export function ReminderFormScreen({
+  route,
+}: ScreenProps<'ReminderForm'>): ReactElement {
   const { t } = useTranslation('reminders');
-  const query = useQuery(getOptionalRecord<'reminder'>, 'reminder', route.params?.reminderId);
+  const query = useQuery(
+    getOptionalRecord<'reminder'>,
+    'reminder',
+    route.params?.reminderId,
+  );
   if (query.data === undefined) {
     return (
       <Screen header={<ScreenHeader title={t('form.text')} />}>

@@ -20,7 +20,9 @@ import type { ScreenProps } from '../../navigation/types';
 
 const STATES: ReminderFilter['state'][] = ['open', 'done'];
 
-export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
+export function RemindersScreen({
+  navigation,
+}: ScreenProps<'Reminders'>): ReactElement {
   const { t } = useTranslation('reminders');
   const [state, setState] = useState<ReminderFilter['state']>('open');
   const query = usePagedQuery(listReminders, { state, now: useNow() });
@@ -31,13 +33,22 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
       header={
         <ScreenHeader title={t('title')}>
           <FilterPills
-            options={STATES.map(value => ({ value, label: t(`filters.${value}`) }))}
+            options={STATES.map(value => ({
+              value,
+              label: t(`filters.${value}`),
+            }))}
             value={state}
             onChange={setState}
           />
         </ScreenHeader>
       }
-      footer={<Button label={t('add')} glyph={Plus} onPress={() => navigation.navigate('ReminderForm')} />}
+      footer={
+        <Button
+          label={t('add')}
+          glyph={Plus}
+          onPress={() => navigation.navigate('ReminderForm')}
+        />
+      }
     >
       <PagedList
         query={query}
@@ -47,7 +58,13 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
             <ReminderRow entry={entry} />
           </Card>
         )}
-        emptyState={<EmptyState glyph={Bell} title={t(`empty.${state}.title`)} message={t(`empty.${state}.message`)} />}
+        emptyState={
+          <EmptyState
+            glyph={Bell}
+            title={t(`empty.${state}.title`)}
+            message={t(`empty.${state}.message`)}
+          />
+        }
       />
     </Screen>
   );

@@ -18,7 +18,10 @@ import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import type { TabScreenProps } from '../../navigation/types';
 
-export function TodayScreen({ route, navigation }: TabScreenProps<'Today'>): ReactElement {
+export function TodayScreen({
+  route,
+  navigation,
+}: TabScreenProps<'Today'>): ReactElement {
   const { t } = useTranslation('round');
   const now = useNow();
   const today = getDatePart(now);
@@ -39,7 +42,12 @@ export function TodayScreen({ route, navigation }: TabScreenProps<'Today'>): Rea
         <TodayHeader dueReminderCount={dueReminders.length}>
           <DateSwitcher date={date} visits={visits} onChange={selectDate} />
           {date !== today && (
-            <Button variant="secondary" isCompact label={t('date.backToToday')} onPress={() => selectDate(today)} />
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('date.backToToday')}
+              onPress={() => selectDate(today)}
+            />
           )}
         </TodayHeader>
       }

@@ -9,16 +9,34 @@ import { getOptionalRecord } from '../../database/repositories/optionalRecord';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-export function AddVisitScreen({ route: { params }, navigation }: ScreenProps<'AddVisit'>): ReactElement {
+export function AddVisitScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'AddVisit'>): ReactElement {
   const { t } = useTranslation('visit');
-  const query = useQuery(getOptionalRecord<'patient'>, 'patient', params.patientId);
+  const query = useQuery(
+    getOptionalRecord<'patient'>,
+    'patient',
+    params.patientId,
+  );
   if (query.data) {
     return <AddVisitForm patient={query.data} date={params.date} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('add.title')} subtitle={t('add.choosePatient')} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('add.title')}
+          subtitle={t('add.choosePatient')}
+        />
+      }
+    >
       <QueryContent query={query}>
-        {() => <PatientPicker onPick={({ id }) => navigation.setParams({ patientId: id })} />}
+        {() => (
+          <PatientPicker
+            onPick={({ id }) => navigation.setParams({ patientId: id })}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -8,7 +8,10 @@ import { VisitEditor } from '../../components/visits/VisitEditor';
 import { VisitMainButton } from '../../components/visits/VisitMainButton';
 import { VisitMenuButton } from '../../components/visits/VisitMenuButton';
 import { VisitNotes } from '../../components/visits/VisitNotes';
-import { BilledVisitRecord, SkippedVisitRecord } from '../../components/visits/VisitRecord';
+import {
+  BilledVisitRecord,
+  SkippedVisitRecord,
+} from '../../components/visits/VisitRecord';
 import { getRoundEntry } from '../../database/repositories/round';
 import { getVisitTime, isVisitFrozen } from '../../domain/visits/visitState';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -49,7 +52,9 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
       <PatientNotices patient={patient} />
       {isSkipped && <SkippedVisitRecord visit={visit} />}
       {isFrozen && <BilledVisitRecord visit={visit} />}
-      {!isReadOnly && <VisitEditor entry={entry} focusField={route.params.focusField} />}
+      {!isReadOnly && (
+        <VisitEditor entry={entry} focusField={route.params.focusField} />
+      )}
       <VisitNotes entry={entry} isVisitReadOnly={isReadOnly} />
     </Screen>
   );
