@@ -29,7 +29,7 @@ export async function getEditableVisit(
     visit.invoiceId === null
       ? null
       : await findRecord(reader, 'invoice', visit.invoiceId);
-  if (isVisitFrozen(visit, invoice?.status ?? null)) {
+  if (isVisitFrozen(visit, invoice)) {
     throw new UserFacingError('visit:frozen');
   }
   return visit;

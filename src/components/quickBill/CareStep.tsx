@@ -1,8 +1,9 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../api/schema';
 import { listPrescriptions } from '../../database/repositories/prescriptions';
-import { getDatePart } from '../../domain/dates';
+import { getDatePart, getTimePart } from '../../domain/dates';
 import {
   createVisitAct,
   toggleActCode,
@@ -14,10 +15,11 @@ import { useQuery } from '../../hooks/useQuery';
 import { formatFullName } from '../../utils/names';
 import { ActPicker } from '../acts/ActPicker';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { FoldableSection } from '../form/FoldableSection';
 import { ToggleField } from '../form/ToggleField';
 import { CareDetailFields } from '../visits/CareDetailFields';
 import { PatientNotices } from '../visits/PatientNotices';
+import { useTravelSummary } from '../visits/TravelField';
 import { QuickBillStep } from './QuickBillStep';
 
 export interface QuickBillCare {
@@ -48,6 +50,8 @@ export function CareStep({
   const { t } = useTranslation(['round', 'visit', 'common']);
   const { actCodes, details } = care;
   const date = getDatePart(details.performedAt);
+  const travelSummary =
+    useTravelSummary(details.travel) ?? t('visit:travel.none');
   const { findAct } = useActCatalogue(date);
   const prescriptions = useQuery(listPrescriptions, patient.id).data;
 
@@ -70,6 +74,14 @@ export function CareStep({
     onChange({ ...care, details: updated });
   }
 
+  const option = isCovered && (
+    <ToggleField
+      label={t('quickBill.newPrescription')}
+      hint={t('quickBill.newPrescriptionHint')}
+      value={care.hasNewPrescription}
+      onChange={hasNewPrescription => onChange({ ...care, hasNewPrescription })}
+    />
+  );
   const button = (
     <Button
       label={t(isLastStep ? 'visit:validate' : 'common:actions.next')}
@@ -83,28 +95,22 @@ export function CareStep({
       title={formatFullName(patient)}
       stepNumber={2}
       stepCount={isLastStep ? 2 : 3}
-      footer={{ onBack, button }}
+      footer={{ onBack, button, option }}
     >
       <PatientNotices patient={patient} />
+      <FoldableSection
+        title={t('visit:details.title')}
+        summary={`${getTimePart(details.performedAt)} · ${travelSummary}`}
+        glyph={Clock}
+      >
+        <CareDetailFields details={details} onChange={changeDetails} />
+      </FoldableSection>
       <ActPicker
         selectedCodes={actCodes}
         onToggle={actCode =>
           onChange({ ...care, actCodes: toggleActCode(actCodes, actCode) })
         }
       />
-      {isCovered && (
-        <Card>
-          <ToggleField
-            label={t('quickBill.newPrescription')}
-            hint={t('quickBill.newPrescriptionHint')}
-            value={care.hasNewPrescription}
-            onChange={hasNewPrescription =>
-              onChange({ ...care, hasNewPrescription })
-            }
-          />
-        </Card>
-      )}
-      <CareDetailFields details={details} onChange={changeDetails} />
     </QuickBillStep>
   );
 }

@@ -14,8 +14,8 @@ interface QuickBillStepProps {
   stepNumber: number;
   /** Two when the prescription step is skipped. */
   stepCount?: number;
-  /** The step's main button. Back is shown beside it. */
-  footer?: { onBack: () => void; button: ReactElement };
+  /** The step's main button. Back is shown beside it, and option above. */
+  footer?: { onBack: () => void; button: ReactElement; option?: ReactNode };
   children: ReactNode;
 }
 
@@ -46,16 +46,19 @@ export function QuickBillStep({
       }
       footer={
         footer && (
-          <Row gap="small">
-            <Column fill>
-              <Button
-                label={t('actions.back')}
-                variant="secondary"
-                onPress={footer.onBack}
-              />
-            </Column>
-            <Column style={styles.mainButton}>{footer.button}</Column>
-          </Row>
+          <>
+            {footer.option}
+            <Row gap="small">
+              <Column fill>
+                <Button
+                  label={t('actions.back')}
+                  variant="secondary"
+                  onPress={footer.onBack}
+                />
+              </Column>
+              <Column style={styles.mainButton}>{footer.button}</Column>
+            </Row>
+          </>
         )
       }
     >

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { billDailyFee } from '../../actions/visits/billDailyFee';
 import type { RoundEntry } from '../../database/repositories/round';
 import type { LocalDate } from '../../domain/dates';
-import { isDailyFee } from '../../domain/scoring/isDailyFee';
+import { isDailyFee } from '../../domain/scoring/tariffTables';
 import { listUnbilledDailyFees } from '../../domain/visits/listUnbilledDailyFees';
 import type { UnbilledDailyFee } from '../../domain/visits/listUnbilledDailyFees';
 import { useActCatalogue } from '../../hooks/useActCatalogue';

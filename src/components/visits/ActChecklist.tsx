@@ -24,11 +24,6 @@ export function ActChecklist({ visit }: { visit: Visit }): ReactElement {
   const saveAddedAct = useEntryAction(addPerformedAct);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function addAct(actCode: string): void {
-    setIsPickerOpen(false);
-    saveAddedAct(visit.id, actCode);
-  }
-
   return (
     <Section
       title={t('acts.title')}
@@ -59,7 +54,7 @@ export function ActChecklist({ visit }: { visit: Visit }): ReactElement {
       />
       {isPickerOpen && (
         <ActPickerSheet
-          onPick={addAct}
+          onPick={actCode => saveAddedAct(visit.id, actCode)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CareLocation } from '../../api/schema';
 import type { CareDetails } from '../../domain/visits/careEntries';
-import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { ChoiceField } from '../form/ChoiceField';
 import { ToggleField } from '../form/ToggleField';
-import { Section } from '../Section';
 import { DateTimeFields } from './DateTimeFields';
 import { TravelField } from './TravelField';
 
@@ -23,38 +21,36 @@ export function CareDetailFields({
 }: CareDetailFieldsProps): ReactElement {
   const { t } = useTranslation(['visit', 'common']);
   return (
-    <Section title={t('details.title')}>
-      <Card>
-        {details.careLocation === 'home' && (
-          <>
-            <TravelField
-              value={details.travel}
-              onChange={travel => onChange({ travel })}
-            />
-            <Divider />
-          </>
-        )}
-        <DateTimeFields
-          value={details.performedAt}
-          onChange={performedAt => onChange({ performedAt })}
-        />
-        <ChoiceField
-          label={t('details.careLocation')}
-          options={CARE_LOCATIONS.map(value => ({
-            value,
-            label: t(`common:careLocations.${value}`),
-          }))}
-          value={details.careLocation}
-          onChange={careLocation => onChange({ careLocation })}
-        />
-        <Divider />
-        <ToggleField
-          label={t('details.urgent')}
-          hint={t('details.urgentHint')}
-          value={details.isUrgent}
-          onChange={isUrgent => onChange({ isUrgent })}
-        />
-      </Card>
-    </Section>
+    <>
+      {details.careLocation === 'home' && (
+        <>
+          <TravelField
+            value={details.travel}
+            onChange={travel => onChange({ travel })}
+          />
+          <Divider />
+        </>
+      )}
+      <DateTimeFields
+        value={details.performedAt}
+        onChange={performedAt => onChange({ performedAt })}
+      />
+      <ChoiceField
+        label={t('details.careLocation')}
+        options={CARE_LOCATIONS.map(value => ({
+          value,
+          label: t(`common:careLocations.${value}`),
+        }))}
+        value={details.careLocation}
+        onChange={careLocation => onChange({ careLocation })}
+      />
+      <Divider />
+      <ToggleField
+        label={t('details.urgent')}
+        hint={t('details.urgentHint')}
+        value={details.isUrgent}
+        onChange={isUrgent => onChange({ isUrgent })}
+      />
+    </>
   );
 }

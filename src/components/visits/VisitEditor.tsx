@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { recordCare } from '../../actions/visits/recordCare';
 import type { RoundEntry } from '../../database/repositories/round';
-import { resolvePerformedAt } from '../../domain/scoring/resolvePerformedAt';
+import { resolvePerformedAt } from '../../domain/scoring/performedTime';
 import { getVisitTravel } from '../../domain/visits/careEntries';
 import { useEntryAction } from '../../hooks/useEntryAction';
 import { useNow } from '../../hooks/useNow';
+import { Card } from '../Card';
+import { Section } from '../Section';
 import { VisitVitals } from '../vitals/VisitVitals';
 import { ActChecklist } from './ActChecklist';
 import { CareDetailFields } from './CareDetailFields';
@@ -23,19 +26,24 @@ export function VisitEditor({
   entry,
   focusField = 'performedActs',
 }: VisitEditorProps): ReactElement {
+  const { t } = useTranslation('visit');
   const { visit, patient } = entry;
   const now = useNow();
   const saveCare = useEntryAction(recordCare);
   const startsWithActs = focusField === 'performedActs';
   const detailFields = (
-    <CareDetailFields
-      details={{
-        ...visit,
-        performedAt: resolvePerformedAt(visit, now),
-        travel: getVisitTravel(visit, patient),
-      }}
-      onChange={changes => saveCare(visit.id, changes)}
-    />
+    <Section title={t('details.title')}>
+      <Card>
+        <CareDetailFields
+          details={{
+            ...visit,
+            performedAt: resolvePerformedAt(visit, now),
+            travel: getVisitTravel(visit, patient),
+          }}
+          onChange={changes => saveCare(visit.id, changes)}
+        />
+      </Card>
+    </Section>
   );
   return (
     <>

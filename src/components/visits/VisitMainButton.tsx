@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { validateVisit } from '../../actions/billing/validateVisit';
 import { restoreVisit } from '../../actions/visits/skipVisit';
 import type { RoundEntry } from '../../database/repositories/round';
-import { isVisitFrozen } from '../../domain/visits/visitState';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 import type { RootNavigation } from '../../navigation/types';
@@ -12,7 +11,7 @@ import { showSuccessToast } from '../../utils/toasts';
 import { Button } from '../Button';
 
 export function VisitMainButton({
-  entry: { visit, invoiceStatus },
+  entry: { visit, isFrozen },
 }: {
   entry: RoundEntry;
 }): ReactElement {
@@ -32,7 +31,7 @@ export function VisitMainButton({
   if (visit.status === 'skipped') {
     return <Button label={t('skip.restore')} onPress={restore.run} />;
   }
-  if (visit.invoiceId !== null && isVisitFrozen(visit, invoiceStatus)) {
+  if (visit.invoiceId !== null && isFrozen) {
     const params = { invoiceId: visit.invoiceId };
     return (
       <Button

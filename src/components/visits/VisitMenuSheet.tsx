@@ -27,11 +27,11 @@ const COMMANDS = {
 
 type Command = keyof typeof COMMANDS;
 
-function listCommands({ visit, invoiceStatus }: RoundEntry): Command[] {
+function listCommands({ visit, canUndoValidation }: RoundEntry): Command[] {
   if (isVisitOpen(visit)) {
     return ['move', 'skip'];
   }
-  return invoiceStatus === 'draft' ? ['undoValidation'] : [];
+  return canUndoValidation ? ['undoValidation'] : [];
 }
 
 interface VisitMenuSheetProps {

@@ -14,7 +14,11 @@ import {
 } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
 import { listDueTreatments } from '../../domain/visits/listDueTreatments';
-import { getVisitTime } from '../../domain/visits/visitState';
+import {
+  canUndoValidation,
+  getVisitTime,
+  isVisitFrozen,
+} from '../../domain/visits/visitState';
 import { findRecord, getRecord, listRecordsByIds } from '../readRecords';
 import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
@@ -28,6 +32,8 @@ export interface RoundEntry {
   invoiceStatus: InvoiceStatus | null;
   /** The visit's part of its invoice. */
   amountCents: number;
+  isFrozen: boolean;
+  canUndoValidation: boolean;
 }
 
 /** Returns the visits planned on date, in time order, optionally for one patient. */
@@ -102,6 +108,8 @@ function createEntry(
     ),
     invoiceStatus: invoice?.status ?? null,
     amountCents: sumVisitLines(invoice, visit.id),
+    isFrozen: isVisitFrozen(visit, invoice),
+    canUndoValidation: canUndoValidation(visit, invoice),
   };
 }
 

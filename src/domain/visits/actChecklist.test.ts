@@ -5,7 +5,9 @@ const INJECTION = { actCode: 'sc_injection', prescriptionId: 'first' };
 const DRESSING = { actCode: 'simple_dressing', prescriptionId: null };
 
 function listTicks(plannedActs, performedActs) {
-  return buildActChecklist({ plannedActs, performedActs }).map(item => item.isPerformed);
+  return buildActChecklist({ plannedActs, performedActs }).map(
+    item => item.isPerformed,
+  );
 }
 
 test('one performed injection ticks one of two planned', () => {
@@ -14,11 +16,16 @@ test('one performed injection ticks one of two planned', () => {
 
 test('an act on two prescriptions is ticked under its own', () => {
   const secondInjection = { ...INJECTION, prescriptionId: 'second' };
-  expect(listTicks([INJECTION, secondInjection], [secondInjection])).toEqual([false, true]);
+  expect(listTicks([INJECTION, secondInjection], [secondInjection])).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('an act beyond the plan is listed last', () => {
-  expect(buildActChecklist({ plannedActs: [INJECTION], performedActs: [DRESSING] })).toEqual([
+  expect(
+    buildActChecklist({ plannedActs: [INJECTION], performedActs: [DRESSING] }),
+  ).toEqual([
     { act: INJECTION, isPlanned: true, isPerformed: false },
     { act: DRESSING, isPlanned: false, isPerformed: true },
   ]);
@@ -31,5 +38,7 @@ test.each([
   ['2027-01-18', null],
 ])('an act on %s is linked to prescription %s', (date, expected) => {
   const prescription = buildPrescription('patient', { id: 'tenDays' });
-  expect(createVisitAct('sc_injection', [prescription], date).prescriptionId).toBe(expected);
+  expect(
+    createVisitAct('sc_injection', [prescription], date).prescriptionId,
+  ).toBe(expected);
 });

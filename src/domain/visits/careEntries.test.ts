@@ -6,7 +6,10 @@ const PATIENT = { usualTravel: USUAL_TRAVEL };
 const INJECTION = { actCode: 'sc_injection', prescriptionId: null };
 
 function applyInOrder(...changeList) {
-  return changeList.reduce((visit, changes) => applyCareChanges(visit, PATIENT, changes), buildVisit('patient'));
+  return changeList.reduce(
+    (visit, changes) => applyCareChanges(visit, PATIENT, changes),
+    buildVisit('patient'),
+  );
 }
 
 test('a planned home visit follows the usual travel', () => {
@@ -19,22 +22,34 @@ test('a visit at the practice has no travel', () => {
 });
 
 test('the first entry starts the visit and stores the usual travel', () => {
-  expect(applyInOrder({ performedActs: [INJECTION] })).toMatchObject({ status: 'done', travel: USUAL_TRAVEL });
+  expect(applyInOrder({ performedActs: [INJECTION] })).toMatchObject({
+    status: 'done',
+    travel: USUAL_TRAVEL,
+  });
 });
 
 test('withdrawing the only entry makes the visit planned again', () => {
-  expect(applyInOrder({ performedActs: [INJECTION] }, { performedActs: [] })).toMatchObject({ status: 'planned', travel: null });
+  expect(
+    applyInOrder({ performedActs: [INJECTION] }, { performedActs: [] }),
+  ).toMatchObject({ status: 'planned', travel: null });
 });
 
 test('removed travel does not come back with the next entry', () => {
-  expect(applyInOrder({ travel: null }, { performedActs: [INJECTION] }).travel).toBeNull();
+  expect(
+    applyInOrder({ travel: null }, { performedActs: [INJECTION] }).travel,
+  ).toBeNull();
 });
 
 test('moving the care to the practice removes the travel', () => {
-  expect(applyInOrder({ performedActs: [INJECTION] }, { careLocation: 'practice' }).travel).toBeNull();
+  expect(
+    applyInOrder({ performedActs: [INJECTION] }, { careLocation: 'practice' })
+      .travel,
+  ).toBeNull();
 });
 
 test('an edited visit stays validated', () => {
   const visit = buildVisit('patient', { status: 'validated' });
-  expect(applyCareChanges(visit, PATIENT, { isUrgent: true }).status).toBe('validated');
+  expect(applyCareChanges(visit, PATIENT, { isUrgent: true }).status).toBe(
+    'validated',
+  );
 });

@@ -6,7 +6,10 @@ const INJECTION = { actCode: 'sc_injection', prescriptionId: null };
 
 function listFees(feeVisit, otherVisit) {
   return listUnbilledDailyFees(
-    [buildVisit('patient', { plannedActs: [FEE], ...feeVisit }), buildVisit('patient', otherVisit)],
+    [
+      buildVisit('patient', { plannedActs: [FEE], ...feeVisit }),
+      buildVisit('patient', otherVisit),
+    ],
     act => act === FEE,
   );
 }
@@ -14,7 +17,9 @@ function listFees(feeVisit, otherVisit) {
 const withValidated = act => ({ status: 'validated', performedActs: [act] });
 
 test('flags a day with care whose fee visit was skipped', () => {
-  expect(listFees({ status: 'skipped' }, withValidated(INJECTION))).toEqual([{ patientId: 'patient', actCode: 'daily_fee_light' }]);
+  expect(listFees({ status: 'skipped' }, withValidated(INJECTION))).toEqual([
+    { patientId: 'patient', actCode: 'daily_fee_light' },
+  ]);
 });
 
 test('waits while a visit of the day is still open', () => {

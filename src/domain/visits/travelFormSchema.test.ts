@@ -1,6 +1,7 @@
 import { travelFormSchema } from './travelFormSchema';
 
-const parseDistance = roundTripKm => travelFormSchema.safeParse({ zone: 'plain', roundTripKm });
+const parseDistance = roundTripKm =>
+  travelFormSchema.safeParse({ zone: 'plain', roundTripKm });
 
 test.each([
   ['12,5', 12.5],

@@ -1,6 +1,7 @@
-import type { InvoiceStatus, Visit } from '../../api/schema';
+import type { Invoice, Visit } from '../../api/schema';
 import { addLocalMinutes } from '../dates';
 import type { LocalDateTime } from '../dates';
+import { hasFrozenLines } from '../scoring/BillingRecords';
 
 export const LATE_AFTER_MINUTES = 30;
 
@@ -24,12 +25,21 @@ export function isVisitLate(visit: Visit, now: LocalDateTime): boolean {
   return visit.status === 'planned' && getLateTime(visit) <= now;
 }
 
-/** invoiceStatus is null while the invoice has not been pulled; it may already be queued. */
-export function isVisitFrozen(
-  visit: Pick<Visit, 'invoiceId'>,
-  invoiceStatus: InvoiceStatus | null,
+/** invoice is null while it has not been pulled; it may already be queued. */
+export function isVisitFrozen(visit: Visit, invoice: Invoice | null): boolean {
+  return invoice === null ? visit.invoiceId !== null : hasFrozenLines(invoice);
+}
+
+/** An invoice that has a number was sent once, and keeps its visits. */
+export function canUndoValidation(
+  visit: Visit,
+  invoice: Invoice | null,
 ): boolean {
-  return visit.invoiceId !== null && invoiceStatus !== 'draft';
+  return (
+    visit.status === 'validated' &&
+    !isVisitFrozen(visit, invoice) &&
+    !invoice?.number
+  );
 }
 
 /** A merge can leave skipReason on a visit that another phone validated, so status is checked too. */

@@ -13,7 +13,7 @@ import {
   SkippedVisitRecord,
 } from '../../components/visits/VisitRecord';
 import { getRoundEntry } from '../../database/repositories/round';
-import { getVisitTime, isVisitFrozen } from '../../domain/visits/visitState';
+import { getVisitTime } from '../../domain/visits/visitState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -32,10 +32,9 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
       </Screen>
     );
   }
-  const { visit, patient, invoiceStatus } = entry;
+  const { visit, patient, isFrozen } = entry;
   const time = getVisitTime(visit);
   const isSkipped = visit.status === 'skipped';
-  const isFrozen = isVisitFrozen(visit, invoiceStatus);
   const isReadOnly = isSkipped || isFrozen;
 
   return (
