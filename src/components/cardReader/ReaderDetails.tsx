@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CardReader, CardReaderStatus } from '../../api/schema';
 import { useCardRead } from '../../hooks/useCardRead';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { RootNavigation } from '../../navigation/types';
 import type { Tone } from '../../theme/colors';
 import { showSuccessToast } from '../../utils/toasts';
 import { Badge } from '../Badge';
@@ -17,6 +14,7 @@ import { Divider } from '../Divider';
 import { IconCircle } from '../IconCircle';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
+import { ReaderExchangeCard } from '../support/ReaderExchangeCard';
 import { CardReaderNotice } from './CardReaderNotice';
 
 const STATUS_TONES: Record<CardReaderStatus, Tone> = {
@@ -34,7 +32,6 @@ export function ReaderDetails({
 }): ReactElement {
   const { t } = useTranslation('cardReader');
   const { formatDateTime } = useFormatters();
-  const navigation = useNavigation<RootNavigation>();
   const { readCard, isReading, failure } = useCardRead(() =>
     showSuccessToast(t('details.testPassed')),
   );
@@ -70,14 +67,7 @@ export function ReaderDetails({
           onPress={readCard}
         />
       </Card>
-      <Card>
-        <ListRow
-          leading={<IconCircle glyph={LifeBuoy} />}
-          title={t('details.exchangeTitle')}
-          subtitle={t('details.exchangeMessage')}
-          onPress={() => navigation.navigate('Support')}
-        />
-      </Card>
+      <ReaderExchangeCard />
     </>
   );
 }
