@@ -1,4 +1,4 @@
-import type { ErrorBody } from '../../api/schema';
+import type { ErrorBody } from '../api/schema';
 
 /**
  * conflict: another phone billed first, and the server's record stands.
@@ -7,7 +7,12 @@ import type { ErrorBody } from '../../api/schema';
  */
 export type RefusalKind = 'conflict' | 'dependent' | 'invalid';
 
-const CONFLICT_CODES = ['invoice_frozen', 'visit_already_billed'];
+const CONFLICT_CODES = [
+  'invoice_frozen',
+  'visit_already_billed',
+  'invoice_not_rejected',
+  'invalid_transition',
+];
 export const DEPENDENT_CODES = ['parent_missing', 'record_missing'];
 
 export function getRefusalKind({ code }: ErrorBody): RefusalKind {
