@@ -2,18 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { searchPatients } from '../../database/repositories/patients';
+import type { LocalDate }  from '../../domain/dates';
 import { useQuery } from '../../hooks/useQuery';
+import { useRuntime } from '../../hooks/useRuntime';
 import type { RootNavigation } from '../../navigation/types';
-import type { LocalDate } from '../../domain/dates';
 import { EmptyState } from '../EmptyState';
+import { ListSkeleton } from '../ListSkeleton';
 
-export function EmptyRound({ date }: { date: LocalDate }): ReactElement | null {
+export function EmptyRound({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['round', 'visit']);
   const navigation = useNavigation<RootNavigation>();
   const patients = useQuery(searchPatients, { query: '' }, 1).data;
-  if (patients === undefined) {
-    return null;
+  const isDownloaded = useStore(useRuntime().sync.store, state => state.isWorkingSetComplete);
+  if (patients === undefined || !isDownloaded) {
+    return <ListSkeleton />;
   }
   const action =
     patients.length === 0

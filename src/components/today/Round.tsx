@@ -15,6 +15,7 @@ import { WellbeingCard } from '../discover/WellbeingCard';
 import { Column } from '../Layout';
 import { Notice } from '../Notice';
 import { Section } from '../Section';
+import { SyncStatusBanner } from '../sync/SyncStatusBanner';
 import { formatActSummary } from '../visits/formatActSummary';
 import { DailyFeeFlags } from './DailyFeeFlags';
 import { DayActions } from './DayActions';
@@ -75,6 +76,7 @@ export function Round({ date, entries, children }: RoundProps): ReactElement {
       {isOver && visits.some(({ status }) => status === 'validated') && (
         <Notice tone="success" message={t('finished.all')} />
       )}
+      <SyncStatusBanner />
       {children}
       <DailyFeeFlags date={date} entries={entries} />
       {entries.length === 0 ? (

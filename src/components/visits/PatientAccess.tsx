@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../api/schema';
+import { toPhoneUrl } from '../../domain/patients/toPhoneUrl';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useRuntime';
 import { showErrorToast } from '../../utils/toasts';
@@ -45,7 +46,7 @@ export function PatientAccess({
             glyph={Phone}
             color="primary"
             label={t('contact.call')}
-            onPress={() => openLink(`tel:${phone.replace(/[^+\d]/g, '')}`)}
+            onPress={() => openLink(toPhoneUrl(phone))}
           />
         )}
         {hasDestination && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../../components/QueryContent';
-import { QuickBillStep } from '../../components/quickBill/QuickBillStep';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { QuickBillSteps } from '../../components/quickBill/QuickBillSteps';
 import { getOptionalRecord } from '../../database/repositories/optionalRecord';
 import { useQuery } from '../../hooks/useQuery';
@@ -18,9 +17,7 @@ export function QuickBillScreen({
   );
   if (query.data === undefined) {
     return (
-      <QuickBillStep title={t('tabs.QuickBill')} stepNumber={1}>
-        <QueryFallback query={query} />
-      </QuickBillStep>
+      <FallbackScreen title={t('tabs.QuickBill')} query={query} />
     );
   }
   return <QuickBillSteps initialPatient={query.data} />;

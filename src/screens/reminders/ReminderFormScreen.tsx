@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../../components/QueryContent';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { ReminderForm } from '../../components/reminders/ReminderForm';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { getOptionalRecord } from '../../database/repositories/optionalRecord';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,9 +17,7 @@ export function ReminderFormScreen({
   );
   if (query.data === undefined) {
     return (
-      <Screen header={<ScreenHeader title={t('form.text')} />}>
-        <QueryFallback query={query} />
-      </Screen>
+      <FallbackScreen title={t('form.text')} query={query} />
     );
   }
   return <ReminderForm reminder={query.data} />;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../../components/QueryContent';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { PatientNotices } from '../../components/visits/PatientNotices';
@@ -27,9 +27,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
 
   if (entry === undefined) {
     return (
-      <Screen header={<ScreenHeader title={t('title')} />}>
-        <QueryFallback query={query} />
-      </Screen>
+      <FallbackScreen title={t('title')} query={query} />
     );
   }
   const { visit, patient, isFrozen } = entry;
