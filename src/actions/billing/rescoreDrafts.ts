@@ -10,7 +10,7 @@ import {
   listDraftsOnDates,
 } from '../../database/repositories/draftsToRescore';
 import type { Reader } from '../../database/schema';
-import { updateRecord } from '../../database/writeRecords';
+import { insertRecord, updateRecord } from '../../database/writeRecords';
 import { getDatePart } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
 import { rebuildDraft } from '../../domain/scoring/draftInvoices';
@@ -19,17 +19,18 @@ import type { ActionContext } from '../Action';
 
 export type RescoreScope = { patientId: string } | { date: LocalDate };
 
-/** Stores the lines, shares and identifying data that follow from the current records. */
+/** Stores the lines, shares and identifying data that follow from the current records. newDraft is not stored yet. */
 export async function refreshDrafts(
   { transaction }: Pick<ActionContext, 'transaction'>,
-  drafts: Invoice[],
+  storedDrafts: Invoice[],
+  newDraft?: Invoice,
 ): Promise<void> {
-  if (drafts.length === 0) {
-    return;
-  }
+  const drafts = newDraft ? [...storedDrafts, newDraft] : storedDrafts;
   for (const facts of await loadDraftFacts(transaction, drafts)) {
     const rebuilt = rebuildDraft(facts);
-    if (!dequal(rebuilt, facts.invoice)) {
+    if (facts.invoice === newDraft) {
+      await insertRecord(transaction, 'invoice', rebuilt);
+    } else if (!dequal(rebuilt, facts.invoice)) {
       await updateRecord(transaction, 'invoice', rebuilt.id, rebuilt);
     }
   }
@@ -38,13 +39,10 @@ export async function refreshDrafts(
 export async function rescoreDates(
   context: ActionContext,
   dates: LocalDate[],
+  newDraft?: Invoice,
 ): Promise<void> {
-  if (dates.length > 0) {
-    await refreshDrafts(
-      context,
-      await listDraftsOnDates(context.transaction, dates),
-    );
-  }
+  const storedDrafts = await listDraftsOnDates(context.transaction, dates);
+  await refreshDrafts(context, storedDrafts, newDraft);
 }
 
 /** Returns the dates that the household's drafts bill, and those they billed before a visit moved. */

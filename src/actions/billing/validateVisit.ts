@@ -1,6 +1,6 @@
 import { findRecord, getRecord } from '../../database/readRecords';
 import type { Reader } from '../../database/schema';
-import { insertRecord, updateRecord } from '../../database/writeRecords';
+import { updateRecord } from '../../database/writeRecords';
 import { getDatePart, toLocalDateTime } from '../../domain/dates';
 import { deriveId } from '../../domain/identifiers/recordIds';
 import { createEmptyDraft } from '../../domain/scoring/draftInvoices';
@@ -56,16 +56,17 @@ export async function validateVisit(
     isHomeTravel ? { usualTravel: visit.travel } : {},
   );
   if (draft === null) {
-    await insertRecord(
-      transaction,
-      'invoice',
+    await rescoreDates(
+      context,
+      [getCareDate(visit)],
       createEmptyDraft(invoiceId, visit, patient, now),
     );
+  } else {
+    // The stored lines give the date that the visit may have left.
+    const billedDates = draft.lines
+      .filter(line => line.visitId === visitId)
+      .map(line => getDatePart(line.performedAt));
+    await rescoreDates(context, [getCareDate(visit), ...billedDates]);
   }
-  const previousLine = draft?.lines.find(line => line.visitId === visitId);
-  const previousDate = getDatePart(
-    previousLine?.performedAt ?? visit.plannedAt,
-  );
-  await rescoreDates(context, [previousDate, getCareDate(visit)]);
   return invoiceId;
 }

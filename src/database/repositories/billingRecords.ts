@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Invoice, Prescription, Visit } from '../../api/schema';
 import { compareText } from '../../domain/compareText';
 import { joinDateAndTime } from '../../domain/dates';
@@ -8,6 +7,7 @@ import { scoreOpenVisits } from '../../domain/scoring/BillingRecords';
 import type { BillingRecords } from '../../domain/scoring/BillingRecords';
 import type { DraftFacts } from '../../domain/scoring/draftInvoices';
 import { getCareDate, getCareTime } from '../../domain/scoring/performedTime';
+import { selectValues } from '../bulkStatements';
 import { listRecordsByIds } from '../readRecords';
 import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
@@ -35,22 +35,27 @@ async function listDayVisits(
   );
 }
 
-async function listPrescriptionsOfPatients(
+/** Returns the patients' prescriptions that end after fromDate, latest first, then the older ones among citedIds. */
+async function listBillablePrescriptions(
   reader: Reader,
   patientIds: string[],
+  fromDate: LocalDate,
+  citedIds: string[],
 ): Promise<Prescription[]> {
   const rows = await reader
     .selectFrom('prescription')
     .selectAll()
-    .where(
-      'patientId',
-      'in',
-      sql<string>`(select value from json_each(${JSON.stringify(patientIds)}))`,
-    )
+    .where('patientId', 'in', selectValues(patientIds))
+    .where('endOn', '>', fromDate)
     .orderBy('startOn', 'desc')
     .orderBy('id')
     .execute();
-  return decodeRows('prescription', rows);
+  const currentIds = new Set(rows.map(({ id }) => id));
+  const olderIds = citedIds.filter(id => !currentIds.has(id));
+  return [
+    ...decodeRows('prescription', rows),
+    ...(await listRecordsByIds(reader, 'prescription', olderIds)),
+  ];
 }
 
 /** Returns patientIds, and the ids of the other patients of their households. */
@@ -62,17 +67,15 @@ export async function listHouseholdPatientIds(
     .selectFrom('patient')
     .innerJoin('patient as member', 'member.householdId', 'patient.householdId')
     .select('member.id')
-    .where(
-      'patient.id',
-      'in',
-      sql<string>`(select value from json_each(${JSON.stringify(patientIds)}))`,
-    )
+    .where('patient.id', 'in', selectValues(patientIds))
     .execute();
   return [...new Set([...patientIds, ...rows.map(row => row.id)])];
 }
 
+/** dates is in ascending order. */
 async function loadBillingRecords(
   reader: Reader,
+  drafts: Invoice[],
   dates: LocalDate[],
 ): Promise<BillingRecords> {
   const visits: Visit[] = [];
@@ -93,10 +96,19 @@ async function loadBillingRecords(
   );
   const patientIds = await listHouseholdPatientIds(
     reader,
-    openVisits.map(visit => visit.patientId),
+    [...drafts, ...openVisits].map(({ patientId }) => patientId),
   );
   const patients = await listRecordsByIds(reader, 'patient', patientIds);
-  const prescriptions = await listPrescriptionsOfPatients(reader, patientIds);
+  const citedPrescriptionIds = [
+    ...openVisits.flatMap(visit => visit.performedActs),
+    ...drafts.flatMap(draft => draft.lines),
+  ].flatMap(({ prescriptionId }) => prescriptionId ?? []);
+  const prescriptions = await listBillablePrescriptions(
+    reader,
+    patientIds,
+    dates[0] ?? '',
+    citedPrescriptionIds,
+  );
   return {
     tablesByDate: await mapTariffTables(reader, dates),
     visits,
@@ -114,6 +126,9 @@ export async function loadDraftFacts(
   reader: Reader,
   drafts: Invoice[],
 ): Promise<DraftFacts[]> {
+  if (drafts.length === 0) {
+    return [];
+  }
   const draftVisits = await listRecordsByIds(
     reader,
     'visit',
@@ -124,7 +139,7 @@ export async function loadDraftFacts(
       compareText(getCareTime(left), getCareTime(right)) ||
       compareText(left.id, right.id),
   );
-  const records = await loadBillingRecords(reader, [
+  const records = await loadBillingRecords(reader, drafts, [
     ...new Set(draftVisits.map(getCareDate)),
   ]);
   const scoredById = scoreOpenVisits(records);

@@ -43,6 +43,7 @@ const SEVERITIES = {
   daily_fee_unbilled: 'advisory',
   claim_late: 'advisory',
   travel_missing: 'suggestion',
+  travel_on_pending_visit: 'suggestion',
   sunday_not_prescribed: 'suggestion',
   night_not_prescribed: 'suggestion',
 } satisfies Record<string, Severity>;
@@ -58,6 +59,7 @@ export type Fix =
   | { kind: 'prescription_detail'; prescriptionId: string }
   | { kind: 'new_prescription' }
   | { kind: 'visit'; visitId: string; field: VisitField }
+  | { kind: 'other_visit'; visitId: string }
   | { kind: 'profile' }
   | { kind: 'add_travel'; visitIds: string[]; travel: Travel };
 
@@ -101,14 +103,16 @@ export function linkToVisit({ id }: { id: string }, field: VisitField): Fix {
   return { kind: 'visit', visitId: id, field };
 }
 
-/** Keeps the first of the findings that would read the same. The next one shows once it is fixed. */
+/** Keeps the first of the findings with one cause, or the one with the highest amount. The next shows once it is fixed. */
 export function deduplicateFindings(findings: Finding[]): Finding[] {
-  const findingsByMessage = new Map<string, Finding>();
+  const findingsByCause = new Map<string, Finding>();
   for (const finding of findings) {
-    const key = JSON.stringify([finding.code, finding.values]);
-    if (!findingsByMessage.has(key)) {
-      findingsByMessage.set(key, finding);
+    const { amountCents = 0, ...otherValues } = finding.values;
+    const cause = JSON.stringify([finding.code, otherValues]);
+    const kept = findingsByCause.get(cause);
+    if (kept === undefined || amountCents > (kept.values.amountCents ?? 0)) {
+      findingsByCause.set(cause, finding);
     }
   }
-  return [...findingsByMessage.values()];
+  return [...findingsByCause.values()];
 }

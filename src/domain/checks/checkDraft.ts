@@ -40,6 +40,7 @@ import {
   checkSuspension,
 } from './prescriptionChecks';
 import {
+  checkTripCarrier,
   getSuggestedTravel,
   suggestDailyCare,
   suggestTravel,
@@ -86,6 +87,7 @@ const VISIT_CHECKS: VisitCheck[] = [
   checkPerDayCount,
   checkDuplicateActs,
   checkDistance,
+  checkTripCarrier,
   ...EARLY_CHECKS,
 ];
 
@@ -107,17 +109,13 @@ function checkTariffExists(
   return [createFinding('no_tariff_for_date', { date }, fix)];
 }
 
-function checkComplementaryCover({
-  invoice,
-  patient,
-  scoredVisits,
-}: DraftFacts): Finding[] {
+function checkComplementaryCover({ invoice, patient }: DraftFacts): Finding[] {
   if (invoice.billsRemainderToPatient) {
     return [];
   }
   return [
     ...checkMemberNumber(patient, invoice.patientShareCents),
-    ...scoredVisits.flatMap(checkCoverDates),
+    ...checkCoverDates(patient, invoice.lines),
   ];
 }
 

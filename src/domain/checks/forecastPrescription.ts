@@ -27,7 +27,7 @@ import { suggestNightCare } from './suggestions';
 const CHECKED_DAY_COUNT = 14;
 
 // Night care is suggested here only: on Bill review it would show on every early visit of a round.
-const FORECAST_CHECKS = [...EARLY_CHECKS, checkCoverDates, suggestNightCare];
+const FORECAST_CHECKS = [...EARLY_CHECKS, suggestNightCare];
 
 /** A prescription's care, as if it were all given as planned and were the patient's only care. */
 export interface SimulatedCare {
@@ -157,6 +157,7 @@ export function forecastPrescription(
       ...checkSsnKey(patient),
       ...checkFundCode(patient),
       ...checkMemberNumber(patient, remainderCents),
+      ...checkCoverDates(patient, lines),
       ...FORECAST_CHECKS.flatMap(check =>
         distinctVisits.flatMap(visit => check(visit, history)),
       ),

@@ -1,7 +1,7 @@
-import type { Patient } from '../../api/schema';
+import type { InvoiceLine, Patient } from '../../api/schema';
+import { getDatePart } from '../dates';
 import { validateSsn } from '../identifiers/validateSsn';
-import type { ScoredVisit } from '../scoring/scoreDay';
-import { computeShares } from '../scoring/shares';
+import { FULL_PERCENT } from '../scoring/scoredLines';
 import { createFinding, linkToPatient } from './Finding';
 import type { Finding } from './Finding';
 
@@ -33,35 +33,23 @@ export function checkMemberNumber(
   ];
 }
 
-export function checkCoverDates({
-  patient,
-  date,
-  lines,
-}: ScoredVisit): Finding[] {
-  const { memberNo, coverStartOn, coverEndOn } = patient;
-  if (
-    memberNo === null ||
-    computeShares(lines, 'complementary').complementaryShareCents === 0
-  ) {
+export function checkCoverDates(
+  { memberNo, coverStartOn, coverEndOn }: Patient,
+  lines: InvoiceLine[],
+): Finding[] {
+  if (memberNo === null) {
     return [];
   }
-  if (coverStartOn !== null && date < coverStartOn) {
-    return [
-      createFinding(
-        'cover_not_started',
-        { date: coverStartOn },
-        linkToPatient('coverStartOn'),
-      ),
-    ];
+  const insuredDates = lines
+    .filter(line => line.amountCents > 0 && line.fundRatePercent < FULL_PERCENT)
+    .map(line => getDatePart(line.performedAt));
+  if (coverStartOn !== null && insuredDates.some(date => date < coverStartOn)) {
+    const fix = linkToPatient('coverStartOn');
+    return [createFinding('cover_not_started', { date: coverStartOn }, fix)];
   }
-  if (coverEndOn !== null && date > coverEndOn) {
-    return [
-      createFinding(
-        'cover_ended',
-        { date: coverEndOn },
-        linkToPatient('coverEndOn'),
-      ),
-    ];
+  if (coverEndOn !== null && insuredDates.some(date => date > coverEndOn)) {
+    const fix = linkToPatient('coverEndOn');
+    return [createFinding('cover_ended', { date: coverEndOn }, fix)];
   }
   return [];
 }

@@ -34,7 +34,7 @@ export function suggestTravel(
     .map(scored => ({
       visitId: scored.visit.id,
       amountCents: computeGainCents(scored, {
-        travel: { ...travel, isSharedTrip: scored.isSharedTrip },
+        travel: { ...travel, isSharedTrip: scored.tripCarrier !== null },
       }),
     }))
     .filter(gain => gain.amountCents > 0);
@@ -49,6 +49,15 @@ export function suggestTravel(
       { kind: 'add_travel', visitIds, travel },
     ),
   ];
+}
+
+/** If the visit that carries the trip is skipped after this one is queued, neither bills it. */
+export function checkTripCarrier({ tripCarrier }: ScoredVisit): Finding[] {
+  if (tripCarrier === null || tripCarrier.status === 'validated') {
+    return [];
+  }
+  const fix = { kind: 'other_visit', visitId: tripCarrier.id } as const;
+  return [createFinding('travel_on_pending_visit', {}, fix)];
 }
 
 function suggestPrescriptionFlag(

@@ -25,7 +25,7 @@ function coversAct({ actCode }: PrescribedAct, act: TariffAct): boolean {
 
 /**
  * Returns the prescription under which act is billed on date. An active one is preferred, so a
- * prescription recorded after the visit applies. An inactive one is returned for the checks to report.
+ * prescription recorded after the visit applies. Failing that, the linked one is returned for the checks to report.
  */
 export function findActPrescription(
   act: TariffAct,
@@ -41,5 +41,5 @@ export function findActPrescription(
   const active = candidates.find(prescription =>
     isActiveOn(prescription, date),
   );
-  return active ?? (act.requiresPrescription ? candidates[0] : null) ?? null;
+  return active ?? (act.requiresPrescription ? linked[0] : null) ?? null;
 }

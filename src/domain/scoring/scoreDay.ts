@@ -4,13 +4,14 @@ import { buildInvoiceLines } from './buildInvoiceLines';
 import { getCareTime } from './performedTime';
 import { scoreVisit } from './scoreVisit';
 import type { SameDayFacts, ScoringInput } from './ScoringInput';
-import { findSharedTripVisitIds } from './sharedTrips';
+import { mapTripCarriers } from './sharedTrips';
 import type { FrozenLines } from './sharedTrips';
 import { listBilledPrescriptions } from './VisitFacts';
 import type { VisitFacts } from './VisitFacts';
 
 export interface ScoredVisit extends VisitFacts {
-  isSharedTrip: boolean;
+  /** The visit to another patient of the household that bills this trip. */
+  tripCarrier: Visit | null;
   /** The patient's visits of the day that take precedence: frozen ones, and earlier drafts. */
   precedingVisits: Visit[];
   input: ScoringInput;
@@ -99,19 +100,19 @@ export function scoreDay(
   const orderedVisits = [...dayVisits].sort((left, right) =>
     compareByCareTime(left.visit, right.visit),
   );
-  const sharedTripVisitIds = findSharedTripVisitIds(orderedVisits, frozenLines);
+  const tripCarriers = mapTripCarriers(orderedVisits, frozenLines);
   const billedLines = new Map(frozenLines);
   const scoredVisits: ScoredVisit[] = [];
   for (const facts of orderedVisits) {
     const { id, status } = facts.visit;
     if (status === 'validated' && !frozenLines.has(id)) {
-      const isSharedTrip = sharedTripVisitIds.has(id);
+      const tripCarrier = tripCarriers.get(id) ?? null;
       const precedingVisits = facts.dayVisits.filter(visit =>
         billedLines.has(visit.id),
       );
       const input = buildScoringInput(
         facts,
-        isSharedTrip,
+        tripCarrier !== null,
         buildSameDayFacts(facts, billedLines),
       );
       const lines = buildInvoiceLines(
@@ -121,7 +122,7 @@ export function scoreDay(
       billedLines.set(id, lines);
       scoredVisits.push({
         ...facts,
-        isSharedTrip,
+        tripCarrier,
         precedingVisits,
         input,
         lines,

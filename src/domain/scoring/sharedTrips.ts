@@ -1,4 +1,4 @@
-import type { InvoiceLine, LineReason } from '../../api/schema';
+import type { InvoiceLine, LineReason, Visit } from '../../api/schema';
 import { compareText } from '../compareText';
 import { countMinutesBetween } from '../dates';
 import { groupBy } from '../groupBy';
@@ -93,13 +93,14 @@ function findCarrier(
 }
 
 /**
- * Returns the ids of the visits whose trip another visit bills. dayVisits is in time order, and
- * includes the visits not validated yet, so that the order of validation decides nothing.
+ * Maps the id of each visit that shares a trip to the visit that bills it.
+ * dayVisits is in time order, and includes the visits not validated yet, so that the order of
+ * validation decides nothing.
  */
-export function findSharedTripVisitIds(
+export function mapTripCarriers(
   dayVisits: VisitFacts[],
   frozenLines: FrozenLines,
-): Set<string> {
+): Map<string, Visit> {
   const householdVisits = dayVisits.filter(
     ({ patient, visit }) =>
       patient.householdId !== null && visit.careLocation === 'home',
@@ -107,9 +108,14 @@ export function findSharedTripVisitIds(
   const trips = [
     ...groupBy(householdVisits, facts => facts.patient.householdId).values(),
   ].flatMap(splitIntoTrips);
-  const sharingVisits = trips.flatMap(trip => {
+  const carriers = new Map<string, Visit>();
+  for (const trip of trips) {
     const carrier = findCarrier(trip, frozenLines);
-    return carrier ? trip.filter(facts => facts !== carrier) : [];
-  });
-  return new Set(sharingVisits.map(facts => facts.visit.id));
+    for (const facts of trip) {
+      if (carrier !== undefined && facts !== carrier) {
+        carriers.set(facts.visit.id, carrier.visit);
+      }
+    }
+  }
+  return carriers;
 }

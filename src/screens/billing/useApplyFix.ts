@@ -37,6 +37,8 @@ export function useApplyFix(patientId: string): (fix: Fix) => void {
           visitId: fix.visitId,
           focusField: fix.field,
         });
+      case 'other_visit':
+        return navigation.push('Visit', { visitId: fix.visitId });
       case 'profile':
         return navigation.navigate('Profile');
       case 'add_travel':

@@ -1,0 +1,230 @@
+import fc from 'fast-check';
+import { openBillingFixture } from '../../../dev/node/openBillingFixture';
+import { getRecord } from '../../database/readRecords';
+import { createId } from '../../domain/identifiers/recordIds';
+import { editBilledVisits } from './editBilledVisits';
+import { queueInvoice } from './queueInvoice';
+import { rescoreDrafts } from './rescoreDrafts';
+import { undoValidation } from './undoValidation';
+
+let fixture;
+
+beforeEach(async () => {
+  fixture = await openBillingFixture();
+});
+
+const planAt = (prescription, time, roundTripKm = 0) =>
+  fixture.planVisit(prescription, {
+    plannedAt: `2027-01-08T${time}`,
+    travel: { zone: 'plain', roundTripKm },
+  });
+const billAt = async (...args) =>
+  fixture.validatePlannedVisit(await planAt(...args));
+
+/** Returns one prescription per act code, each for another patient of one household. */
+function addHousehold(...actCodes) {
+  const householdId = createId();
+  return Promise.all(
+    actCodes.map(async actCode => {
+      const patient = await fixture.addPatient({ householdId });
+      return fixture.addPrescription([actCode], { patientId: patient.id });
+    }),
+  );
+}
+
+describe('the daily fee', () => {
+  let morning;
+  let eveningInvoiceId;
+
+  beforeEach(async () => {
+    const prescription = await fixture.addPrescription(['daily_fee_light']);
+    morning = await planAt(prescription, '08:00');
+    eveningInvoiceId = await billAt(prescription, '18:00');
+  });
+
+  test('leaves a draft when an earlier visit is validated', async () => {
+    await fixture.validatePlannedVisit(morning);
+
+    expect(await fixture.listPaidLines(eveningInvoiceId)).toEqual([
+      'IFI = 275',
+    ]);
+  });
+
+  test('stays on a queued visit when an earlier one is validated', async () => {
+    await fixture.runAction(queueInvoice, eveningInvoiceId);
+
+    expect(
+      await fixture.listPaidLines(await fixture.validatePlannedVisit(morning)),
+    ).toEqual(['IFI = 275']);
+  });
+
+  test('returns to the next draft when the first visit is undone', async () => {
+    await fixture.validatePlannedVisit(morning);
+
+    await fixture.runAction(undoValidation, morning.id);
+
+    expect(await fixture.listPaidLines(eveningInvoiceId)).toEqual([
+      'BSA = 1300',
+      'IFI = 275',
+    ]);
+  });
+
+  test('returns to the next draft when the first visit changes date', async () => {
+    await fixture.validatePlannedVisit(morning);
+
+    await fixture.runAction(editBilledVisits, [morning.id], {
+      performedAt: '2027-01-09T08:00',
+    });
+
+    expect(await fixture.listPaidLines(eveningInvoiceId)).toEqual([
+      'BSA = 1300',
+      'IFI = 275',
+    ]);
+  });
+});
+
+describe('in one household', () => {
+  test.each([
+    ['10:00', ['AMI 3 = 1005']],
+    ['10:01', ['AMI 3 = 1005', 'IFD = 275']],
+  ])('a visit at %s after one at 09:00 bills %j', async (time, expected) => {
+    const [first, second] = await addHousehold('enema', 'enema');
+    await billAt(first, '09:00');
+
+    expect(await fixture.listPaidLines(await billAt(second, time))).toEqual(
+      expected,
+    );
+  });
+
+  test('a late validation does not make a second trip', async () => {
+    const [first, second] = await addHousehold('enema', 'enema');
+    await billAt(first, '09:00');
+    const visit = await planAt(second, '09:15');
+    const invoiceId = await fixture.validatePlannedVisit(visit);
+
+    await fixture.runAction(editBilledVisits, [visit.id], {
+      performedAt: '2027-01-08T11:00',
+    });
+
+    expect(await fixture.listPaidLines(invoiceId)).toEqual(['AMI 3 = 1005']);
+  });
+
+  test('two visits to one patient are two trips', async () => {
+    const [prescription] = await addHousehold('daily_fee_light', 'enema');
+    await billAt(prescription, '09:00');
+
+    expect(
+      await fixture.listPaidLines(await billAt(prescription, '09:45')),
+    ).toEqual(['IFI = 275']);
+  });
+
+  test('the travel moves to a draft when the visit that carried it is skipped', async () => {
+    const [first, second] = await addHousehold('enema', 'enema');
+    const skipped = await planAt(first, '09:00');
+    const invoiceId = await billAt(second, '09:15');
+
+    await fixture.changeRecord('visit', skipped.id, { status: 'skipped' });
+    await fixture.runAction(rescoreDrafts, { date: '2027-01-08' });
+
+    expect(await fixture.listPaidLines(invoiceId)).toEqual([
+      'AMI 3 = 1005',
+      'IFD = 275',
+    ]);
+  });
+
+  test('a trip that is already queued is not billed again for a dependent patient', async () => {
+    const [independent, dependent] = await addHousehold(
+      'enema',
+      'daily_fee_light',
+    );
+    await fixture.runAction(
+      queueInvoice,
+      await billAt(independent, '09:00', 10),
+    );
+
+    expect(
+      await fixture.listPaidLines(await billAt(dependent, '09:15', 10)),
+    ).toEqual(['BSA = 1300', 'IFI 0.01 = 3']);
+  });
+});
+
+describe('a day with a household, five visits to a dependent patient and 420 billable km', () => {
+  async function planDay() {
+    const [spouse, dependent] = await addHousehold('enema', 'daily_fee_heavy');
+    const visits = [await planAt(spouse, '08:00', 14)];
+    for (const time of ['08:15', '11:00', '14:00', '17:00', '19:30']) {
+      visits.push(await planAt(dependent, time, 14));
+    }
+    visits.push(
+      await planAt(await fixture.addPrescription(['enema']), '09:30', 254),
+    );
+    visits.push(
+      await planAt(await fixture.addPrescription(['enema']), '12:30', 124),
+    );
+    return visits;
+  }
+
+  async function applyStep(step, visit) {
+    const { invoiceId } = await getRecord(
+      fixture.database.reader,
+      'visit',
+      visit.id,
+    );
+    if (
+      invoiceId !== null &&
+      (await fixture.getInvoice(invoiceId)).status === 'queued'
+    ) {
+      return invoiceId;
+    }
+    if (step === 'undo') {
+      return fixture.runAction(undoValidation, visit.id);
+    }
+    const draftId = invoiceId ?? (await fixture.validatePlannedVisit(visit));
+    // The fifth visit pays nothing once the kilometre bands are full.
+    if (step === 'send' && (await fixture.getInvoice(draftId)).totalCents > 0) {
+      await fixture.runAction(queueInvoice, draftId);
+    }
+    return draftId;
+  }
+
+  test('bills the same quantities in any order of validation, undoing and sending', async () => {
+    const anySteps = fc.array(
+      fc.tuple(
+        fc.constantFrom('validate', 'validate', 'undo', 'send'),
+        fc.nat(7),
+      ),
+      { minLength: 10, maxLength: 25 },
+    );
+    const property = fc.asyncProperty(anySteps, async steps => {
+      fixture = await openBillingFixture();
+      const visits = await planDay();
+      for (const [step, index] of steps) {
+        await applyStep(step, visits[index]);
+      }
+      const quantities = {};
+      for (const visit of visits) {
+        const { lines } = await fixture.getInvoice(
+          await applyStep('send', visit),
+        );
+        for (const { letterKey, percent, coefficient } of lines) {
+          const key = `${letterKey} at ${percent}%`;
+          quantities[key] = (quantities[key] ?? 0) + coefficient;
+        }
+      }
+
+      expect(quantities).toEqual({
+        'AMI at 100%': 9,
+        'BSC at 100%': 1,
+        'BSC at 0%': 4,
+        'IFI at 100%': 4,
+        'IFI at 0%': 1,
+        'IFD at 100%': 2,
+        'IFD at 0%': 1,
+        'IK at 100%': 299,
+        'IK at 50%': 100,
+        'IK at 0%': 21,
+      });
+    });
+    await fc.assert(property, { seed: 20270108, numRuns: 20 });
+  });
+});
