@@ -23,6 +23,8 @@ interface ClaimSelection {
 /** What tests, the seed and the preview's controls can make the gateway and the payers do. */
 export interface GatewayCommands {
   updateSettings(changes: Partial<GatewaySettings>): void;
+  /** The payers leave these claims unanswered until another command. */
+  holdClaims(selection: Pick<ClaimSelection, 'invoiceIds'>): void;
   acknowledgeClaims(selection: ClaimSelection): void;
   rejectClaims(selection: ClaimSelection & Rejection): void;
   /** Emits one transfer per payer for all the selected claims. */
@@ -33,7 +35,7 @@ export interface GatewayCommands {
 }
 
 export function createGatewayCommands(state: GatewayState): GatewayCommands {
-  function selectClaims(invoiceIds: string[]): ReceivedClaim[] {
+  function takeOverClaims(invoiceIds: string[]): ReceivedClaim[] {
     return invoiceIds.map(invoiceId => {
       const claim = state.claims[state.keysByInvoiceId[invoiceId] ?? ''];
       if (claim === undefined) {
@@ -48,7 +50,7 @@ export function createGatewayCommands(state: GatewayState): GatewayCommands {
     { invoiceIds, payer }: ClaimSelection,
     rejection?: Rejection,
   ): void {
-    for (const claim of selectClaims(invoiceIds)) {
+    for (const claim of takeOverClaims(invoiceIds)) {
       claim.submission.shares
         .filter(share => payer === undefined || share.payer === payer)
         .forEach(share => emitVerdict(state, claim, share.payer, rejection));
@@ -59,12 +61,13 @@ export function createGatewayCommands(state: GatewayState): GatewayCommands {
     updateSettings(changes) {
       state.settings = { ...state.settings, ...changes };
     },
+    holdClaims: ({ invoiceIds }) => takeOverClaims(invoiceIds),
     acknowledgeClaims: selection => emitVerdicts(selection),
     rejectClaims: ({ rejectCode, rejectText, ...selection }) =>
       emitVerdicts(selection, { rejectCode, rejectText }),
     payClaims({ invoiceIds, payer, ...options }) {
       for (const insurer of payer ? [payer] : INSURERS) {
-        payShares(state, selectClaims(invoiceIds), insurer, options);
+        payShares(state, takeOverClaims(invoiceIds), insurer, options);
       }
     },
     emitRemittance: fields => emitRemittance(state, fields),

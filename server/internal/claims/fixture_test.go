@@ -59,7 +59,7 @@ var billedPatient = records.Fields{
 func buildLine(visitID uuid.UUID, amountCents int) records.Fields {
 	return records.Fields{
 		"visitId": visitID, "performedAt": "2027-01-08T09:00", "prescriptionId": nil, "kind": "act", "actCode": "injection", "letterKey": "AMI",
-		"coefficient": 1, "unitRateCents": amountCents, "percent": 100, "rank": 1, "amountCents": amountCents,
+		"coefficient": 1, "unitRateCents": amountCents, "percent": 100, "rank": 1, "amountCents": amountCents, "reason": "only_act", "fundRatePercent": 60,
 	}
 }
 

@@ -82,3 +82,10 @@ export function getPayablePatientCents(claim: Claim): number {
     ? 0
     : sumDueCents([computePatientBalance(claim)]);
 }
+
+export function isSettledByPatient({
+  patientShareCents,
+  patientPaidCents,
+}: Claim): boolean {
+  return patientShareCents > 0 && patientPaidCents >= patientShareCents;
+}

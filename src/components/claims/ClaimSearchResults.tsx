@@ -1,0 +1,29 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { searchClaims } from '../../database/repositories/claimLists';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { EmptyState } from '../EmptyState';
+import { PagedList } from '../PagedList';
+import { ClaimCard } from './ClaimCard';
+
+export function ClaimSearchResults({
+  searchText,
+}: {
+  searchText: string;
+}): ReactElement {
+  const { t } = useTranslation('claims');
+  return (
+    <PagedList
+      query={usePagedQuery(searchClaims, searchText)}
+      renderItem={claim => <ClaimCard claim={claim} />}
+      emptyState={
+        <EmptyState
+          glyph={SearchX}
+          title={t('search.emptyTitle')}
+          message={t('search.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import type { Invoice } from '../api/schema';
+import { useFormatters } from './useFormatters';
+
+interface ClaimText {
+  /** Claim no. 12 */
+  formatTitle(invoice: Invoice): string;
+  /** No. 12 · 08/01/2027 · 3 visits */
+  formatReference(invoice: Invoice): string;
+}
+
+export function useClaimText(): ClaimText {
+  const { t } = useTranslation('claims');
+  const { formatDate } = useFormatters();
+
+  function formatNumber({ number, status }: Invoice): string | null {
+    if (number !== null) {
+      return t('reference.number', { number });
+    }
+    return status === 'draft' ? null : t('reference.pendingNumber');
+  }
+
+  return {
+    formatTitle: ({ number }) =>
+      number === null
+        ? t('detail.title')
+        : t('detail.numberedTitle', { number }),
+    formatReference(invoice) {
+      const count = invoice.visitIds.length;
+      return [
+        formatNumber(invoice),
+        formatDate(invoice.careDate),
+        count > 1 ? t('reference.visitCount', { count }) : null,
+      ]
+        .filter(part => part !== null)
+        .join(' · ');
+    },
+  };
+}
