@@ -60,7 +60,8 @@ export function PhotoPage({
         <ScrollView maximumZoomScale={ZOOM_FACTOR}>
           <ScrollView horizontal>
             <Image
-              alt={t('photos.label')}
+              accessible
+              aria-label={t('photos.label')}
               source={{ uri: photo.uri }}
               resizeMode="contain"
               style={{

@@ -1,4 +1,8 @@
 import type { Patient, Prescription } from '../../api/schema';
+import { PatientDetailScreen } from '../../screens/patients/PatientDetailScreen';
+import { PatientFormScreen } from '../../screens/patients/PatientFormScreen';
+import { PrescriptionDetailScreen } from '../../screens/prescriptions/PrescriptionDetailScreen';
+import { PrescriptionFormScreen } from '../../screens/prescriptions/PrescriptionFormScreen';
 import type { ScreenMap } from '../types';
 
 export type PatientRoutes = {
@@ -6,10 +10,18 @@ export type PatientRoutes = {
   PatientDetail: { patientId: string };
   PrescriptionForm: {
     patientId: string;
+    /** The prescription to edit. */
     prescriptionId?: string;
+    /** The prescription whose care a new one continues. */
+    renewedPrescriptionId?: string;
     focusField?: keyof Prescription;
   };
   PrescriptionDetail: { prescriptionId: string };
 };
 
-export const patientScreens: Partial<ScreenMap<PatientRoutes>> = {};
+export const patientScreens: ScreenMap<PatientRoutes> = {
+  PatientForm: PatientFormScreen,
+  PatientDetail: PatientDetailScreen,
+  PrescriptionForm: PrescriptionFormScreen,
+  PrescriptionDetail: PrescriptionDetailScreen,
+};
