@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import getPort from 'get-port';
+import { TEST_AGENT } from './seed/seedContent';
 import { seedPractice } from './seed/seedPractice';
 import { TEST_LOGIN } from './seed/testLogin';
 import { checkPrerequisites } from './stack/checkPrerequisites';
@@ -59,6 +60,7 @@ function printAddresses(backend: Backend, preview: Preview): void {
 Chevet is running. Ctrl-C stops it.
   Preview       ${preview.url}
   Test login    ${TEST_LOGIN.email} / ${TEST_LOGIN.password}
+  Agent login   ${TEST_AGENT.email} / ${TEST_AGENT.password}
   Server        ${backend.url} (log: ${path.relative('.', backend.logPath)})
   Metro         http://${LOOPBACK_HOST}:${METRO_PORT}
   Fake gateway  ${backend.gateway.url}

@@ -4,6 +4,7 @@ import { signUpNurse } from '../node/signUpNurse';
 import type { TestNurse } from '../node/signUpNurse';
 import { startHeadlessApp } from '../node/startHeadlessApp';
 import type { Backend } from '../stack/startBackend';
+import { seedContent } from './seedContent';
 import { seedPatients } from './seedPatients';
 import { TEST_LOGIN } from './testLogin';
 
@@ -13,6 +14,7 @@ export async function seedPractice(
   now: LocalDateTime = toLocalDateTime(new Date()),
 ): Promise<TestNurse> {
   const today = getDatePart(now);
+  await seedContent(backend, today);
   const nurse = await signUpNurse(backend.url, TEST_LOGIN);
   const app = await startHeadlessApp(nurse, { now });
   try {

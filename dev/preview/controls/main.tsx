@@ -5,6 +5,7 @@ import { TEST_LOGIN } from '../../seed/testLogin';
 import { getSharedDevice } from '../phone/getSharedDevice';
 import { DeviceControls } from './DeviceControls';
 import { DeviceOutput } from './DeviceOutput';
+import { GatewayControls } from './GatewayControls';
 import { Select } from './inputs';
 
 const FRAME_SIZES = ['320 × 568', '390 × 844', '430 × 932'];
@@ -38,6 +39,7 @@ function PreviewPage(): ReactElement {
           />
         </fieldset>
         <DeviceControls device={device} />
+        <GatewayControls />
         <DeviceOutput device={device} />
       </aside>
     </>
