@@ -233,6 +233,20 @@ paths:
       responses:
         '204': { description: Success. }
         default: { $ref: '#/components/responses/Failure' }
+  /agent/tariffs:
+    post:
+      operationId: publishTariff
+      summary: Publish a tariff version.
+      security: [{ agentToken: [] }]
+      x-max-body-bytes: 1048576
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TariffTable' }
+      responses:
+        '204': { description: Success. }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     agentToken: { type: http, scheme: bearer, bearerFormat: JWT }

@@ -6,6 +6,7 @@ import (
 	"chevet.fr/server/internal/config"
 	"chevet.fr/server/internal/content"
 	"chevet.fr/server/internal/support"
+	"chevet.fr/server/internal/tariffs"
 )
 
 // The aliases give the embedded fields distinct names.
@@ -21,6 +22,7 @@ type supportHandlers struct {
 	*agentHandler
 	*contentHandler
 	*ticketHandler
+	agents.TariffPublisher
 }
 
 func (app *App) wireSupport() (supportHandlers, error) {
@@ -38,11 +40,16 @@ func (app *App) wireSupport() (supportHandlers, error) {
 	if err != nil {
 		return supportHandlers{}, err
 	}
+	tariffStore, err := tariffs.NewStore(app.Database)
+	if err != nil {
+		return supportHandlers{}, err
+	}
 	handlers := supportHandlers{
-		adHandler:      ads.NewHandler(app.Database),
-		agentHandler:   agents.NewHandler(app.Database, app.Limiter, app.Config.JWTSecret),
-		contentHandler: content.NewHandler(app.Database, app.Limiter),
-		ticketHandler:  tickets,
+		adHandler:       ads.NewHandler(app.Database),
+		agentHandler:    agents.NewHandler(app.Database, app.Limiter, app.Config.JWTSecret),
+		contentHandler:  content.NewHandler(app.Database, app.Limiter),
+		ticketHandler:   tickets,
+		TariffPublisher: agents.TariffPublisher{Store: tariffStore},
 	}
 	app.authenticators["agentToken"] = handlers.AuthenticateAgent
 	app.addCommand("create-agent", "EMAIL NAME: create an agent, or reset one. Reads the password from standard input.", handlers.RunCreateCommand)

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignOutButton } from '../../components/account/SignOutButton';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { MenuSection } from '../../components/MenuSection';
@@ -15,6 +16,8 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { findCurrentCardReader } from '../../database/repositories/cardReaders';
+import { findTariffTable } from '../../database/repositories/tariffs';
+import { useToday } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -23,6 +26,7 @@ export function SettingsScreen({
 }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('settings');
   const cardReader = useQuery(findCurrentCardReader).data;
+  const version = useQuery(findTariffTable, useToday()).data?.version;
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <MenuSection title={t('sections.practice')}>
@@ -40,6 +44,9 @@ export function SettingsScreen({
         />
         <ListRow
           title={t('tariff')}
+          subtitle={
+            version ? t('tariffVersion', { version }) : t('tariffMissing')
+          }
           leading={<IconCircle glyph={Euro} />}
           onPress={() => navigation.navigate('Tariff')}
         />
@@ -70,6 +77,7 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('PatientImport')}
         />
       </MenuSection>
+      <SignOutButton />
     </Screen>
   );
 }
