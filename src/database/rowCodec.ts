@@ -59,26 +59,3 @@ export function decodeRows<Entity extends EntityName>(
 ): RecordOf<Entity>[] {
   return rows.map(row => decodeRow(entity, row));
 }
-
-function encodeValue(value: unknown, columnType: ColumnType): SqlValue {
-  if (value === null || value === undefined) {
-    return null;
-  }
-  if (columnType === 'json') {
-    return JSON.stringify(value);
-  }
-  return columnType === 'boolean' ? Number(value) : (value as SqlValue);
-}
-
-export function encodeRecord<Entity extends EntityName>(
-  entity: Entity,
-  record: RecordOf<Entity>,
-): SqlRow {
-  const definition = definitions[entity];
-  const fields: Fields = record;
-  const row: SqlRow = { ...definition.deriveColumns?.(fields) };
-  for (const [column, columnType] of Object.entries(definition.columns)) {
-    row[column] = encodeValue(fields[column], columnType);
-  }
-  return row;
-}

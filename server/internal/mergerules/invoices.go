@@ -12,6 +12,10 @@ func isDraft(invoice records.Fields) bool {
 	return invoice["status"] == "draft"
 }
 
+func wasEverQueued(invoice records.Fields) bool {
+	return invoice["number"] != nil
+}
+
 // mergeInvoice replaces a draft as a whole, since lines from one phone and totals from another would not add up.
 func mergeInvoice(tx *records.Transaction, change *records.Change) error {
 	switch {
@@ -29,10 +33,7 @@ func mergeInvoice(tx *records.Transaction, change *records.Change) error {
 }
 
 func keepUsedInvoice(tx *records.Transaction, invoice records.Fields) error {
-	if invoice == nil {
-		return nil
-	}
-	if !isDraft(invoice) || invoice["number"] != nil {
+	if wasEverQueued(invoice) {
 		return records.ErrDiscard
 	}
 	return discardIf(hasValidatedVisit(tx, invoice))

@@ -89,7 +89,7 @@ func hasBilledCare(tx *records.Transaction, patientID uuid.UUID) (bool, error) {
 	if err != nil || hasVisit {
 		return hasVisit, err
 	}
-	return tx.Exists(api.EntityNameInvoice, "patient_id = @patient AND (status <> 'draft' OR number IS NOT NULL)", arguments)
+	return tx.Exists(api.EntityNameInvoice, "patient_id = @patient AND number IS NOT NULL", arguments)
 }
 
 // checkParentPatient runs when a record is attached to a patient.

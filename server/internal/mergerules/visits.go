@@ -90,16 +90,20 @@ func canRevertCare(tx *records.Transaction, change *records.Change) (bool, error
 	if !change.Previous.Pick("status", "validatedAt").Equal(change.Stored.Pick("status", "validatedAt")) {
 		return false, nil
 	}
-	isFrozen, err := isVisitFrozen(tx, change.Stored)
-	return !isFrozen, err
+	invoice, err := findInvoiceOf(tx, change.Stored)
+	return !wasEverQueued(invoice), err
 }
 
 func isVisitFrozen(tx *records.Transaction, visit records.Fields) (bool, error) {
-	if visit["invoiceId"] == nil {
-		return false, nil
+	invoice, err := findInvoiceOf(tx, visit)
+	return invoice != nil && !isDraft(invoice), err
+}
+
+func findInvoiceOf(tx *records.Transaction, visit records.Fields) (invoice records.Fields, err error) {
+	if visit["invoiceId"] != nil {
+		invoice, _, err = tx.Find(api.EntityNameInvoice, visit.ID("invoiceId"))
 	}
-	invoice, exists, err := tx.Find(api.EntityNameInvoice, visit.ID("invoiceId"))
-	return exists && !isDraft(invoice), err
+	return invoice, err
 }
 
 // mergeOfferedVisit recovers a validation even if another phone has since skipped or deleted the visit.

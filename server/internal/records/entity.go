@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
@@ -94,9 +95,21 @@ func (entity *entity) readPhoneFields(sent Fields) (Fields, error) {
 		if failure := validation.ValidateValue(schema, sent[name]); failure != nil {
 			return nil, Refuse("invalid_field", name, fmt.Sprintf("%s.%s: %.200q", entity.name, name, failure.Message))
 		}
+		if !isStorableTime(schema.Format, sent.String(name)) {
+			return nil, Refuse("invalid_field", name, fmt.Sprintf("%s.%s: expected a year above 0 and a time in UTC", entity.name, name))
+		}
 		fields[name] = sent[name]
 	}
 	return fields, nil
+}
+
+// isStorableTime is false for the times that RFC 3339 allows and that would abort a PostgreSQL transaction.
+func isStorableTime(format, text string) bool {
+	if text == "" || !strings.Contains(format, "date") {
+		return true
+	}
+	isUTC := strings.HasSuffix(text, "Z") && len(text) <= len(time.RFC3339Nano)
+	return !strings.HasPrefix(text, "0000") && (isUTC || format != "date-time")
 }
 
 func (entity *entity) checkComplete(record Fields) error {

@@ -15,6 +15,10 @@ func (tx *Transaction) push(mutations []api.Mutation) ([]api.Refusal, error) {
 	var keys []Key
 	for _, mutation := range mutations {
 		keys = append(append(keys, getMutationKey(mutation)), listReferences(mutation.Fields)...)
+		if mutation.Entity == string(api.EntityNameInvoice) {
+			// A submission quotes the nurse's profile.
+			keys = append(keys, Key{api.EntityNameProfile, tx.NurseID})
+		}
 	}
 	if err := tx.preloadWithReferences(keys); err != nil {
 		return nil, err
