@@ -4,6 +4,7 @@ import { pullHistory } from './pullHistory';
 import { reconcileVisitPlans } from './reconcileVisitPlans';
 import { refreshTariffs } from './refreshTariffs';
 import { sendInvoices } from './sendInvoices';
+import { refreshTickets } from './support/refreshTickets';
 import { sendSupportItems } from './support/sendSupportItems';
 import { transferPhotos } from './transferPhotos';
 
@@ -17,6 +18,10 @@ export const SYNC_STEPS: RegisteredStep[] = [
   { run: sendInvoices },
   { run: refreshTariffs, schedule: { intervalMs: 60 * MINUTE_MS } },
   { run: sendSupportItems },
+  {
+    run: refreshTickets,
+    schedule: { intervalMs: 5 * MINUTE_MS, topic: 'support' },
+  },
   { run: transferPhotos },
   { run: pullHistory },
 ];
