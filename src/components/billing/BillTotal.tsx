@@ -6,15 +6,19 @@ import { Badge } from '../Badge';
 import { Row } from '../Layout';
 import { Typography } from '../Typography';
 
-/** The total, with the reason why Send is disabled, since the errors may be scrolled out of view. */
-export function BillTotal({ review }: { review: InvoiceReview }): ReactElement {
+/** The total, with the errors or the card mode, which may be scrolled out of view when Send is tapped. */
+export function BillTotal({
+  review: { invoice, findings },
+}: {
+  review: InvoiceReview;
+}): ReactElement {
   const { t } = useTranslation('billing');
   const { formatMoney } = useFormatters();
-  const blockingCount = review.findings.filter(
+  const blockingCount = findings.filter(
     ({ severity }) => severity === 'blocking',
   ).length;
   return (
-    <Row accessible justify="space-between" gap="small">
+    <Row accessible role="summary" justify="space-between" gap="small">
       <Row gap="small" fill wrap>
         <Typography variant="cardTitle">{t('review.total')}</Typography>
         {blockingCount > 0 && (
@@ -23,9 +27,15 @@ export function BillTotal({ review }: { review: InvoiceReview }): ReactElement {
             label={t('review.blockingCount', { count: blockingCount })}
           />
         )}
+        {blockingCount === 0 && invoice.totalCents > 0 && (
+          <Badge
+            tone={invoice.mode === 'card' ? 'success' : 'primary'}
+            label={t(`review.modes.${invoice.mode}`)}
+          />
+        )}
       </Row>
       <Typography variant="screenTitle">
-        {formatMoney(review.invoice.totalCents)}
+        {formatMoney(invoice.totalCents)}
       </Typography>
     </Row>
   );

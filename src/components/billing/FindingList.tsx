@@ -36,11 +36,16 @@ export function FindingList({
     });
   }
 
+  function getFixLabel(fix: Fix): string {
+    const isPhotoFix = fix.kind === 'prescription' && fix.field === 'photoIds';
+    return t(isPhotoFix ? 'fixes.photo' : `fixes.${fix.kind}`);
+  }
+
   function renderFinding(finding: Finding, index: number): ReactElement {
     const { severity, fixes } = finding;
     const [action, secondaryAction] = onFix
       ? fixes.map(fix => ({
-          label: t(`fixes.${fix.kind}`),
+          label: getFixLabel(fix),
           onPress: () => onFix(fix),
         }))
       : [];

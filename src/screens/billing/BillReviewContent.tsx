@@ -8,6 +8,7 @@ import { InvoiceShares } from '../../components/billing/InvoiceShares';
 import { useLineText } from '../../components/billing/useLineText';
 import { Card } from '../../components/Card';
 import { InvoiceCardMode } from '../../components/cardReader/InvoiceCardMode';
+import { ClaimAdvisories } from '../../components/claims/ClaimAdvisories';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { groupBy } from '../../domain/groupBy';
@@ -30,6 +31,7 @@ export function BillReviewContent({
       {findings.length > 0 && (
         <FindingList findings={findings} onFix={applyFix} />
       )}
+      <ClaimAdvisories invoice={invoice} />
       {isFrozen && invoice.status === 'draft' && (
         <Notice tone="info" message={t('review.frozenLines')} />
       )}
