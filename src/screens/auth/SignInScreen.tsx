@@ -47,7 +47,6 @@ export function SignInScreen({
       submit={submit}
       secondaryActions={
         <Column gap="none">
-          {' '}
           <Button
             label={t('signIn.forgotPassword')}
             variant="text"
