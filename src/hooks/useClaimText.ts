@@ -11,7 +11,7 @@ interface ClaimText {
 
 export function useClaimText(): ClaimText {
   const { t } = useTranslation('claims');
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
 
   function formatNumber({ number, status }: Invoice): string | null {
     if (number !== null) {
@@ -27,9 +27,12 @@ export function useClaimText(): ClaimText {
         : t('detail.numberedTitle', { number }),
     formatReference(invoice) {
       const count = invoice.visitIds.length;
+      const [line] = invoice.lines;
       return [
         formatNumber(invoice),
-        formatDate(invoice.careDate),
+        count === 1 && line
+          ? formatDateTime(line.performedAt)
+          : formatDate(invoice.careDate),
         count > 1 ? t('reference.visitCount', { count }) : null,
       ]
         .filter(part => part !== null)
