@@ -13,6 +13,7 @@ import type { Glyph } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
 import { countInvoices } from '../database/repositories/invoiceCounts';
+import { countUnreadReplies } from '../database/repositories/supportTickets';
 import { useQuery } from '../hooks/useQuery';
 import { radii, shadows, sizes, spacing } from '../theme/metrics';
 import { createStylesHook } from '../theme/useColors';
@@ -33,6 +34,7 @@ export function TabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const queuedCount = useQuery(countInvoices, ['queued']).data ?? 0;
+  const unreadCount = useQuery(countUnreadReplies).data ?? 0;
 
   function renderTab(name: keyof TabRoutes, badgeCount = 0): ReactElement {
     const isSelected = state.routes[state.index]?.name === name;
@@ -82,7 +84,7 @@ export function TabBar({
         <Icon glyph={Plus} color="onPrimary" size={28} />
       </Touchable>
       {renderTab('Claims', queuedCount)}
-      {renderTab('More')}
+      {renderTab('More', unreadCount)}
     </View>
   );
 }
