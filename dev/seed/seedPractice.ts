@@ -4,6 +4,7 @@ import { signUpNurse } from '../node/signUpNurse';
 import type { TestNurse } from '../node/signUpNurse';
 import { startHeadlessApp } from '../node/startHeadlessApp';
 import type { Backend } from '../stack/startBackend';
+import { seedClaims } from './seedClaims';
 import { seedContent } from './seedContent';
 import { seedPatients } from './seedPatients';
 import { TEST_LOGIN } from './testLogin';
@@ -19,7 +20,7 @@ export async function seedPractice(
   const app = await startHeadlessApp(nurse, { now });
   try {
     await seedPatients(app.runtime, today);
-    await app.runtime.sync.synchronize();
+    await seedClaims(app, backend.gateway, today);
   } finally {
     await app.runtime.close();
   }
