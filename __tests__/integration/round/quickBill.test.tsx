@@ -1,0 +1,183 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildPatient,
+  buildPrescription,
+} from '../../../dev/factories/patients';
+import { createPatient } from '../../../src/actions/patients/createPatient';
+import { saveQuickBill } from '../../../src/actions/visits/saveQuickBill';
+import { searchPatients } from '../../../src/database/repositories/patients';
+import { listPrescriptions } from '../../../src/database/repositories/prescriptions';
+import { showScreens } from '../harness/apps';
+import { setUpBackend } from '../harness/backend';
+import { fillField, tapButton, tapControl } from '../harness/gestures';
+import {
+  addPatientInCare,
+  killScreens,
+  listVisits,
+  openNewPractice,
+  waitForSubmissions,
+} from './arrangeRound';
+
+const backend = setUpBackend();
+
+async function showCareStep(app) {
+  await showScreens(app);
+  await tapButton('Quick bill');
+  await tapControl('radio', /Odette Marchand/);
+}
+
+async function openWithKnownPatient() {
+  const practice = await openNewPractice(backend);
+  const patient = buildPatient();
+  await practice.app.runtime.runAction(createPatient, patient);
+  return { ...practice, patient };
+}
+
+async function readCard(app) {
+  await app.services.cardReader.pairReader();
+  await showScreens(app);
+  await tapButton('Quick bill');
+  await tapButton('Read card');
+}
+
+const listPatients = app =>
+  searchPatients(app.runtime.database.reader, { query: '' }, 10);
+
+test('creates the patient, the prescription, the visit and the claim', async () => {
+  const { app, nurse } = await openNewPractice(backend);
+  await showScreens(app);
+
+  await tapButton('Quick bill');
+  await tapButton('New patient');
+  await fillField('Last name', 'Marchand');
+  await fillField('First name', 'Odette');
+  await fillField('Birth date', '14/03/1948');
+  await fillField('Social security number', '248036912304549');
+  await fillField('Insurance fund code', '016910000');
+  await tapButton('Next');
+  await tapControl('checkbox', /Venous blood draw/);
+  await tapButton('Next');
+  await fillField('Prescriber ID', '691234561');
+  await tapButton('Validate care');
+  await tapButton('Send');
+
+  await waitForSubmissions(backend, nurse, 1);
+  await killScreens(app);
+  const [visit] = await listVisits(app);
+  expect(
+    await listPrescriptions(app.runtime.database.reader, visit.patientId),
+  ).toMatchObject([
+    {
+      id: visit.performedActs[0].prescriptionId,
+      durationDays: 1,
+      acts: [{ actCode: 'blood_draw' }],
+    },
+  ]);
+});
+
+test('the first act of a series plans the following visits', async () => {
+  const { app } = await openWithKnownPatient();
+  await showCareStep(app);
+
+  await tapControl('checkbox', /^SC injection/);
+  await tapButton('Next');
+  await fillField('Prescriber ID', '691234561');
+  await tapControl('radio', 'First of a series');
+  await tapButton('7 days');
+  await tapButton('Validate care');
+  await screen.findByText('Total');
+
+  await killScreens(app);
+  expect(await listVisits(app)).toMatchObject([{ status: 'validated' }]);
+  expect(await listVisits(app, '2027-01-14')).toMatchObject([
+    { status: 'planned' },
+  ]);
+});
+
+test('an act that needs no prescription skips that step', async () => {
+  const { app, nurse } = await openWithKnownPatient();
+  await showCareStep(app);
+
+  await fillField(/Search.* act/, 'vaccine');
+  await tapControl(
+    'checkbox',
+    /Vaccine, prescribed or needing no prescription/,
+  );
+  await tapButton('Validate care');
+  await tapButton('Send');
+
+  expect(await waitForSubmissions(backend, nurse, 1)).toHaveLength(1);
+});
+
+test('care that is on the round validates its planned visit', async () => {
+  const { app } = await openNewPractice(backend);
+  await addPatientInCare(app);
+  await showCareStep(app);
+
+  await tapControl('checkbox', /^SC injection/);
+  await tapButton('Validate care');
+  await tapButton('Send');
+
+  expect(await screen.findByText('1 of 1 visit done')).toBeOnTheScreen();
+});
+
+test('the card of a known patient picks their record', async () => {
+  const { app } = await openWithKnownPatient();
+
+  await readCard(app);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Odette Marchand' }),
+  ).toBeOnTheScreen();
+});
+
+test('the card of a twin fills a new patient', async () => {
+  const { app } = await openNewPractice(backend);
+  await app.runtime.runAction(
+    createPatient,
+    buildPatient({ firstName: 'Yvette' }),
+  );
+
+  await readCard(app);
+
+  expect(await screen.findByLabelText('First name')).toHaveDisplayValue(
+    'Odette',
+  );
+});
+
+test('going back a step keeps the prescription', async () => {
+  const { app } = await openWithKnownPatient();
+  await showCareStep(app);
+  await tapControl('checkbox', /Venous blood draw/);
+  await tapButton('Next');
+  await fillField('Prescriber ID', '691234561');
+
+  await tapButton('Back');
+  await tapButton('Next');
+
+  expect(await screen.findByLabelText('Prescriber ID')).toHaveDisplayValue(
+    '691234561',
+  );
+});
+
+test('a bill that fails saves no patient', async () => {
+  const { app } = await openNewPractice(backend);
+  const patient = buildPatient();
+
+  const saving = app.runtime.runAction(saveQuickBill, {
+    patient,
+    isNewPatient: true,
+    cardHolder: null,
+    prescription: buildPrescription(patient.id),
+    actCodes: [],
+    details: {
+      performedAt: '2027-01-08T09:00',
+      careLocation: 'home',
+      travel: null,
+      isUrgent: false,
+    },
+  });
+
+  await expect(saving).rejects.toThrow('billing:errors.noActs');
+  expect(await listPatients(app)).toEqual([]);
+});
