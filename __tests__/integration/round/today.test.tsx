@@ -11,6 +11,7 @@ import { setUpBackend } from '../harness/backend';
 import { pickDate, tapButton } from '../harness/gestures';
 import {
   addPatientInCare,
+  killScreens,
   listVisits,
   openNewPractice,
   waitForSubmissions,
@@ -190,4 +191,21 @@ test('bills the daily fee of a day whose only care was sent without it', async (
   // BSA 13.00 + the injection in AMX at half rate, 1.68.
   expect(await screen.findByLabelText('Earnings, €14.68')).toBeOnTheScreen();
   await waitUntilGone(/Daily fee not billed/);
+});
+
+test('a double tap on Done as planned does not validate the following visit', async () => {
+  const { app } = await openRoundOfThree();
+  await showScreens(app);
+  const underBillReview = { includeHiddenElements: true };
+
+  fireEvent.press((await screen.findAllByText('Done as planned'))[0]);
+  await screen.findByText('1 of 3 visits done', underBillReview);
+  fireEvent.press(screen.getAllByText('Done as planned', underBillReview)[0]);
+
+  await killScreens(app);
+  expect((await listVisits(app)).map(visit => visit.status)).toEqual([
+    'validated',
+    'planned',
+    'planned',
+  ]);
 });

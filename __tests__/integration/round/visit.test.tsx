@@ -147,9 +147,11 @@ test('an act added to a validated visit joins the same draft', async () => {
   await screen.findByText('Total');
 
   await killScreens(app);
-  // Both acts in full: 5.03 + 3.35.
   expect(await listRound(app.runtime.database.reader, TODAY)).toMatchObject([
-    { visit: { invoiceId }, amountCents: 838 },
+    {
+      visit: { invoiceId },
+      lines: [{ amountCents: 503 }, { amountCents: 335 }],
+    },
   ]);
 });
 

@@ -43,7 +43,6 @@ export function PrescriptionStep({
       footer={{ onBack, button }}
     >
       <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
-      <PrescriberFields form={form} patientId={patientId} />
       <ChoiceField
         label={t('quickBill.kind')}
         options={[
@@ -55,6 +54,7 @@ export function PrescriptionStep({
       />
       {isSeries && <PeriodFields form={form} />}
       {isSeries && <ActFields form={form} />}
+      <PrescriberFields form={form} patientId={patientId} />
       <FoldableSection
         title={t('quickBill.mentions')}
         summary={t('quickBill.mentionsSummary')}

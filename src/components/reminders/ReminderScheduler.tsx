@@ -32,7 +32,7 @@ function createNotification(
 export function ReminderScheduler(): null {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation<RootNavigation>();
-  const { notifications } = useServices();
+  const { notifications, clock } = useServices();
   const { permission } = useNotificationPermission();
   const alerts = useQuery(listUpcomingAlerts, useNow()).data;
 
@@ -40,14 +40,18 @@ export function ReminderScheduler(): null {
     if (alerts === undefined || permission === null) {
       return;
     }
-    const allowedAlerts = permission === 'granted' ? alerts : [];
+    // useNow does not advance in the background, where an alert may have fired since.
+    const allowedAlerts = alerts.filter(
+      alert =>
+        permission === 'granted' && toInstant(alert.fireAt) > clock.getNow(),
+    );
     notifications
       .replaceSchedule(
         allowedAlerts.map(alert => createNotification(t, alert)),
         t('title'),
       )
       .catch(() => showErrorToast(t('notifications.failed')));
-  }, [alerts, permission, notifications, t]);
+  }, [alerts, permission, notifications, clock, t]);
 
   useEffect(
     () =>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RoundEntry } from '../../database/repositories/round';
 import { getTimePart } from '../../domain/dates';
+import { sumAmountCents } from '../../domain/scoring/scoredLines';
 import { getVisitTime } from '../../domain/visits/visitState';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootNavigation } from '../../navigation/types';
@@ -13,28 +14,19 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { InvoiceStatusBadge } from '../claims/InvoiceStatusBadge';
 import { IconCircle } from '../IconCircle';
-import { Column } from '../Layout';
-import { ListRow } from '../ListRow';
+import { Column, Row } from '../Layout';
 import { memoByValue } from '../memoByValue';
 import { Typography } from '../Typography';
 
-function VisitOutcome({ entry }: { entry: RoundEntry }): ReactElement {
+function OutcomeBadge({ entry }: { entry: RoundEntry }): ReactElement {
   const { t } = useTranslation('round');
-  const { formatMoney } = useFormatters();
   if (entry.visit.status === 'skipped') {
     return <Badge label={t('card.skipped')} />;
   }
   if (entry.invoiceStatus === null) {
     return <Badge label={t('card.validated')} tone="success" />;
   }
-  return (
-    <Column gap="tiny" align="flex-end">
-      <Typography variant="bodyStrong">
-        {formatMoney(entry.amountCents)}
-      </Typography>
-      <InvoiceStatusBadge status={entry.invoiceStatus} />
-    </Column>
-  );
+  return <InvoiceStatusBadge status={entry.invoiceStatus} />;
 }
 
 interface FinishedVisitCardProps {
@@ -48,25 +40,44 @@ function FinishedVisitCardView({
 }: FinishedVisitCardProps): ReactElement {
   const { t } = useTranslation('visit');
   const navigation = useNavigation<RootNavigation>();
-  const { visit, patient } = entry;
+  const { formatMoney } = useFormatters();
+  const { visit, patient, lines } = entry;
   const isSkipped = visit.status === 'skipped';
   const description = isSkipped
     ? t(`skipReasons.${visit.skipReason ?? 'other'}`)
     : actSummary;
   return (
     <Card onPress={() => navigation.navigate('Visit', { visitId: visit.id })}>
-      <ListRow
-        title={formatFullName(patient)}
-        subtitle={`${getTimePart(getVisitTime(visit))} · ${description}`}
-        leading={
-          isSkipped ? (
-            <IconCircle glyph={CalendarX} />
-          ) : (
-            <IconCircle glyph={Check} tone="success" />
-          )
-        }
-        trailing={<VisitOutcome entry={entry} />}
-      />
+      <Row>
+        {isSkipped ? (
+          <IconCircle glyph={CalendarX} />
+        ) : (
+          <IconCircle glyph={Check} tone="success" />
+        )}
+        <Column gap="tiny" fill>
+          <Row gap="small" align="flex-start">
+            <Column fill>
+              <Typography variant="bodyStrong">
+                {formatFullName(patient)}
+              </Typography>
+            </Column>
+            {lines.length > 0 && (
+              <Typography variant="bodyStrong">
+                {formatMoney(sumAmountCents(lines))}
+              </Typography>
+            )}
+          </Row>
+          <Row gap="small">
+            <Column fill>
+              <Typography
+                variant="secondary"
+                numberOfLines={1}
+              >{`${getTimePart(getVisitTime(visit))} · ${description}`}</Typography>
+            </Column>
+            <OutcomeBadge entry={entry} />
+          </Row>
+        </Column>
+      </Row>
     </Card>
   );
 }

@@ -66,10 +66,7 @@ export function Round({ date, entries, children }: RoundProps): ReactElement {
 
   const header = (
     <Column>
-      <RoundCounters
-        entries={entries}
-        onEarningsPress={() => setShowsFinished(!showsFinished)}
-      />
+      <RoundCounters entries={entries} />
       {nextEntry && (
         <Section title={t('nextVisit')}>{renderEntry(nextEntry)}</Section>
       )}

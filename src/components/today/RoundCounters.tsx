@@ -2,37 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Send from 'lucide-react-native/icons/send';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InvoiceStatus } from '../../api/schema';
 import { countInvoices } from '../../database/repositories/invoiceCounts';
 import type { RoundEntry } from '../../database/repositories/round';
+import { sumAmountCents } from '../../domain/scoring/scoredLines';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
 import type { TabScreenProps } from '../../navigation/types';
 import { Row } from '../Layout';
 import { ShortcutCard } from '../ShortcutCard';
-
-interface RoundCountersProps {
-  entries: RoundEntry[];
-  onEarningsPress: () => void;
-}
+import { EarningsSheet } from './EarningsSheet';
 
 /** The day's earnings, and the claims of any day that wait for the nurse or the network. */
 export function RoundCounters({
   entries,
-  onEarningsPress,
-}: RoundCountersProps): ReactElement {
+}: {
+  entries: RoundEntry[];
+}): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation<TabScreenProps<'Today'>['navigation']>();
   const { formatMoney } = useFormatters();
   const draftCount = useQuery(countInvoices, ['draft']).data ?? 0;
   const queuedCount = useQuery(countInvoices, ['queued']).data ?? 0;
   const rejectedCount = useQuery(countInvoices, ['rejected']).data ?? 0;
-  const earningsCents = entries.reduce(
-    (sum, entry) => sum + entry.amountCents,
-    0,
-  );
+  const [showsEarnings, setShowsEarnings] = useState(false);
+  const lines = entries.flatMap(entry => entry.lines);
   const openClaims = (status: InvoiceStatus): void =>
     navigation.navigate('Claims', { screen: status });
 
@@ -43,8 +40,8 @@ export function RoundCounters({
         glyphColor="success"
         background="shortcutMint"
         label={t('counters.earnings')}
-        value={formatMoney(earningsCents)}
-        onPress={onEarningsPress}
+        value={formatMoney(sumAmountCents(lines))}
+        onPress={() => setShowsEarnings(true)}
       />
       <ShortcutCard
         glyph={Send}
@@ -62,6 +59,9 @@ export function RoundCounters({
         value={String(rejectedCount)}
         onPress={() => openClaims('rejected')}
       />
+      {showsEarnings && (
+        <EarningsSheet lines={lines} onClose={() => setShowsEarnings(false)} />
+      )}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type {
   Invoice,
+  InvoiceLine,
   InvoiceStatus,
   Patient,
   Prescription,
@@ -31,7 +32,7 @@ export interface RoundEntry {
   /** Null when the visit has no invoice on this phone. */
   invoiceStatus: InvoiceStatus | null;
   /** The visit's part of its invoice. */
-  amountCents: number;
+  lines: InvoiceLine[];
   isFrozen: boolean;
   canUndoValidation: boolean;
 }
@@ -84,12 +85,6 @@ async function listPrescriptionsWithTreatments(
   return decodeRows('prescription', rows);
 }
 
-function sumVisitLines(invoice: Invoice | null, visitId: string): number {
-  return (invoice?.lines ?? [])
-    .filter(line => line.visitId === visitId)
-    .reduce((sum, line) => sum + line.amountCents, 0);
-}
-
 function createEntry(
   visit: Visit,
   patient: Patient,
@@ -107,7 +102,7 @@ function createEntry(
       day.prescriptions.filter(isOfPatient),
     ),
     invoiceStatus: invoice?.status ?? null,
-    amountCents: sumVisitLines(invoice, visit.id),
+    lines: invoice?.lines.filter(line => line.visitId === visit.id) ?? [],
     isFrozen: isVisitFrozen(visit, invoice),
     canUndoValidation: canUndoValidation(visit, invoice),
   };

@@ -12,11 +12,21 @@ import { TodayHeader } from '../../components/today/TodayHeader';
 import { UnvalidatedVisitsFlag } from '../../components/today/UnvalidatedVisitsFlag';
 import { listDueReminders } from '../../database/repositories/reminders';
 import { listRound } from '../../database/repositories/round';
+import type { RoundEntry } from '../../database/repositories/round';
+import type { Reader } from '../../database/schema';
 import { getDatePart } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import type { TabScreenProps } from '../../navigation/types';
+
+/** The previous result stays on screen while another date loads, so it carries its own date. */
+async function getDatedRound(
+  reader: Reader,
+  date: LocalDate,
+): Promise<{ date: LocalDate; entries: RoundEntry[] }> {
+  return { date, entries: await listRound(reader, date) };
+}
 
 export function TodayScreen({
   route,
@@ -26,9 +36,9 @@ export function TodayScreen({
   const now = useNow();
   const today = getDatePart(now);
   const date = route.params?.date ?? today;
-  const round = useQuery(listRound, date);
+  const round = useQuery(getDatedRound, date);
   const dueReminders = useQuery(listDueReminders, now).data ?? [];
-  const visits = (round.data ?? []).map(entry => entry.visit);
+  const visits = (round.data?.entries ?? []).map(entry => entry.visit);
 
   // Without a date parameter, the screen follows the clock past midnight.
   function selectDate(newDate: LocalDate): void {
@@ -57,8 +67,8 @@ export function TodayScreen({
           <QueryFallback query={round} />
         </View>
       ) : (
-        <Round date={date} entries={round.data}>
-          {date === today && (
+        <Round {...round.data}>
+          {round.data.date === today && (
             <>
               <DueReminders entries={dueReminders} />
               <UnvalidatedVisitsFlag onSelectDate={selectDate} />
