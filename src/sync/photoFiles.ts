@@ -10,6 +10,10 @@ export type PhotoContext = Pick<
   'services' | 'database' | 'authStore'
 >;
 
+export function isSignedIn({ authStore }: PhotoContext): boolean {
+  return authStore.getState().session !== null;
+}
+
 export function createPhotoTransfer(
   { services, authStore }: PhotoContext,
   { prescriptionId, photoId }: PhotoReference,
@@ -73,5 +77,9 @@ export async function loadPhotoUri(
   await photoStorage.downloadPhoto(
     createPhotoTransfer(context, { prescriptionId, photoId }),
   );
+  // A sign-out during the download has already wiped the phone.
+  if (!isSignedIn(context)) {
+    await photoStorage.deletePhoto(photoId);
+  }
   return photoStorage.findPhotoUri(photoId);
 }

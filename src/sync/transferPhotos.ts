@@ -6,7 +6,7 @@ import {
 } from '../database/repositories/photos';
 import type { PhotoReference } from '../database/repositories/photos';
 import { toLocalDate } from '../domain/dates';
-import { createPhotoTransfer } from './photoFiles';
+import { createPhotoTransfer, isSignedIn } from './photoFiles';
 import type { SyncContext } from './SyncStep';
 
 const STATUS_AFTER_UPLOAD: Partial<Record<number, PhotoStatus>> = {
@@ -62,6 +62,9 @@ export async function transferPhotos(context: SyncContext): Promise<void> {
   await deleteObsoletePhotos(context);
   const errors: unknown[] = [];
   for (const photo of await listPendingPhotos(context.database.reader)) {
+    if (!isSignedIn(context)) {
+      return;
+    }
     await uploadPhoto(context, photo).catch(error => errors.push(error));
   }
   if (errors.length > 0) {

@@ -32,7 +32,7 @@ async function deletePendingWork(
     .selectFrom('visit')
     .select('id')
     .where('patientId', '=', patientId)
-    .where('status', 'not in', ['validated', 'skipped'])
+    .where('status', '=', 'planned')
     .execute();
   await deleteRecords(
     transaction,

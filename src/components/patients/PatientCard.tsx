@@ -47,7 +47,7 @@ function PatientBadges({
               : 'success'
           }
           label={t('badges.inCare', {
-            date: formatDateAs(lastCareOn, 'd MMM'),
+            date: formatDateAs(lastCareOn, 'dd/MM'),
           })}
         />
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { listPrescribers } from '../../database/repositories/prescriptions';
 import { validatePrescriberId } from '../../domain/identifiers/validatePrescriberId';
@@ -32,6 +32,11 @@ export function PrescriberFields({
     control,
     name: ['prescriberId', 'prescriberName'],
   });
+  // The first nine digits of an RPPS fail the check, so it waits until the field is left.
+  const { touchedFields } = useFormState({ control, name: 'prescriberId' });
+  const isMistyped =
+    touchedFields.prescriberId &&
+    validatePrescriberId(prescriberId) === 'invalid_check_digit';
   const { data: prescribers = [] } = useQuery(listPrescribers, patientId);
   const suggestions = suggestPrescribers(prescribers, {
     prescriberId,
@@ -72,7 +77,7 @@ export function PrescriberFields({
         label={t('fields.prescriberId')}
         hint={t('hints.prescriberId')}
       />
-      {validatePrescriberId(prescriberId) === 'invalid_check_digit' && (
+      {isMistyped && (
         <Notice tone="advisory" message={t('form.checkDigitWarning')} />
       )}
       <FormDateField

@@ -1,6 +1,6 @@
 import BadgeEuro from 'lucide-react-native/icons/badge-euro';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Prescription } from '../../api/schema';
 import { findNextVisit } from '../../database/repositories/patientVisits';
@@ -18,6 +18,8 @@ import { PrescriberFields } from './PrescriberFields';
 import type { PrescriptionFormProps } from './PrescriptionFormProps';
 import { TreatmentFields } from './TreatmentFields';
 
+const SUNDAY = 7;
+
 interface PrescriptionFieldsProps extends PrescriptionFormProps {
   patientId: string;
   prescriptionId?: string;
@@ -34,6 +36,11 @@ export function PrescriptionFields({
   const { field: photoIds } = useController({
     control: form.control,
     name: 'photoIds',
+  });
+  const hasSundayCare = useWatch({
+    control: form.control,
+    name: 'acts',
+    compute: acts => acts.some(act => act.weekdays.includes(SUNDAY)),
   });
   // New acts join the visit that the patient already has.
   const usualSlotAt = useQuery(findNextVisit, patientId, useToday()).data
@@ -86,7 +93,11 @@ export function PrescriptionFields({
         'careLocation',
       ],
       content: <BillingFields form={form} />,
-      fold: { summary: t('sections.mentionsSummary'), glyph: BadgeEuro },
+      fold: {
+        summary: t('sections.mentionsSummary'),
+        glyph: BadgeEuro,
+        isRelevant: hasSundayCare,
+      },
     },
   ];
   return (
