@@ -9,6 +9,8 @@ export type CardReadFailure = Exclude<CardReadResult['outcome'], 'read'>;
 
 interface CardRead {
   readCard: () => Promise<void>;
+  /** Shows a failure that was found without reading. */
+  reportFailure: (failure: CardReadFailure) => void;
   isReading: boolean;
   /** Why the last read failed. */
   failure: CardReadFailure | null;
@@ -36,5 +38,10 @@ export function useCardRead(
     }
   });
 
-  return { readCard: task.run, isReading: task.isRunning, failure };
+  return {
+    readCard: task.run,
+    reportFailure: setFailure,
+    isReading: task.isRunning,
+    failure,
+  };
 }

@@ -7,7 +7,7 @@ import type { InvoiceMode } from '../../api/schema';
 import { isPatientOnCard } from '../../domain/cardReader/isPatientOnCard';
 import { useCardRead } from '../../hooks/useCardRead';
 import { useServices } from '../../hooks/useRuntime';
-import type { CardHolder } from '../../services/CardReader';
+import type { CardHolder, CardSlotStatus } from '../../services/CardReader';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconCircle } from '../IconCircle';
@@ -34,21 +34,29 @@ export function CardModePanel({
   const { cardReader } = useServices();
   const [isOtherCard, setIsOtherCard] = useState(false);
   const canRead = mode === 'degraded' && !isReadOnly;
-  const { readCard, isReading, failure } = useCardRead(async holders => {
-    const isPatientCard = isPatientOnCard(patientSsn, holders);
-    setIsOtherCard(!isPatientCard);
-    if (isPatientCard) {
-      await onPatientCardRead(holders);
+  const { readCard, reportFailure, isReading, failure } = useCardRead(
+    async holders => {
+      const isPatientCard = isPatientOnCard(patientSsn, holders);
+      setIsOtherCard(!isPatientCard);
+      if (isPatientCard) {
+        await onPatientCardRead(holders);
+      }
+    },
+  );
+
+  const handleStatus = useEffectEvent((status: CardSlotStatus) => {
+    if (status === 'card_inserted') {
+      readCard();
+    } else if (status !== 'no_card' && status !== 'not_paired') {
+      reportFailure(status);
     }
   });
-
-  const readInsertedCard = useEffectEvent(readCard);
   useEffect(() => {
     let isCurrent = true;
     if (canRead) {
       cardReader.getStatus().then(status => {
-        if (isCurrent && status === 'card_inserted') {
-          readInsertedCard();
+        if (isCurrent) {
+          handleStatus(status);
         }
       });
     }

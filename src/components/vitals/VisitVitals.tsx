@@ -1,13 +1,12 @@
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Visit, VitalSignType } from '../../api/schema';
 import { useVitalEntries } from '../../hooks/useVitalEntries';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { Row } from '../Layout';
-import { Notice } from '../Notice';
 import { Section } from '../Section';
+import { ConfirmationPrompt } from './ConfirmationPrompt';
 import { DictationButton } from './DictationButton';
 import { VitalField } from './VitalField';
 
@@ -28,6 +27,7 @@ function VitalsEditor({ visitId }: { visitId: string }): ReactElement {
     recentKeystrokeCount > 0
       ? []
       : editor.flaggedEntries.map(entry => entry.type);
+  const lastFlaggedType = flaggedTypes[flaggedTypes.length - 1];
 
   useEffect(() => {
     if (recentKeystrokeCount === 0) {
@@ -46,42 +46,28 @@ function VitalsEditor({ visitId }: { visitId: string }): ReactElement {
     <Card>
       <DictationButton onReadings={editor.enterReadings} />
       {FIELD_ROWS.map(types => (
-        <Row key={types[0]} align="flex-start">
-          {types.map(type => (
-            <VitalField
-              key={type}
-              type={type}
-              entry={editor.entries[type]}
-              isFlagged={flaggedTypes.includes(type)}
-              onChange={text => enterText(type, text)}
-              onBlur={() => setRecentKeystrokeCount(0)}
-            />
-          ))}
-        </Row>
-      ))}
-      {flaggedTypes.length > 0 && (
-        <>
-          <Notice
-            tone="advisory"
-            message={t('flagged.message', { count: flaggedTypes.length })}
-          />
-          <Row>
-            <Button
-              label={t('flagged.discard')}
-              variant="secondary"
-              isCompact
-              fill
-              onPress={editor.discardFlagged}
-            />
-            <Button
-              label={t('flagged.confirm')}
-              isCompact
-              fill
-              onPress={editor.confirmFlagged}
-            />
+        <Fragment key={types[0]}>
+          <Row align="flex-start">
+            {types.map(type => (
+              <VitalField
+                key={type}
+                type={type}
+                entry={editor.entries[type]}
+                isFlagged={flaggedTypes.includes(type)}
+                onChange={text => enterText(type, text)}
+                onBlur={() => setRecentKeystrokeCount(0)}
+              />
+            ))}
           </Row>
-        </>
-      )}
+          {types.some(type => type === lastFlaggedType) && (
+            <ConfirmationPrompt
+              valueCount={flaggedTypes.length}
+              onConfirm={editor.confirmFlagged}
+              onDiscard={editor.discardFlagged}
+            />
+          )}
+        </Fragment>
+      ))}
     </Card>
   );
 }

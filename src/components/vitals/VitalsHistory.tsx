@@ -1,12 +1,11 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VitalSign } from '../../api/schema';
 import { listRecentVitalSigns } from '../../database/repositories/vitalSigns';
 import { useQuery } from '../../hooks/useQuery';
-import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { QueryContent } from '../QueryContent';
-import { Section } from '../Section';
-import { Typography } from '../Typography';
 import { VitalTrendCard } from './VitalTrendCard';
 
 const MAX_POINTS_PER_SERIES = 30;
@@ -19,7 +18,7 @@ const CHARTS = [
   { titleKey: 'types.spo2', types: ['spo2'] },
 ] as const;
 
-/** Patient detail's section with one chart per measured vital. */
+/** One chart per vital that was measured for the patient. */
 export function VitalsHistory({
   patientId,
 }: {
@@ -44,18 +43,18 @@ export function VitalsHistory({
   }
 
   return (
-    <Section title={t('title')}>
-      <QueryContent query={query}>
-        {signs =>
-          signs.length > 0 ? (
-            renderCharts(signs)
-          ) : (
-            <Card>
-              <Typography color="secondaryText">{t('empty')}</Typography>
-            </Card>
-          )
-        }
-      </QueryContent>
-    </Section>
+    <QueryContent query={query}>
+      {signs =>
+        signs.length > 0 ? (
+          renderCharts(signs)
+        ) : (
+          <EmptyState
+            glyph={HeartPulse}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        )
+      }
+    </QueryContent>
   );
 }

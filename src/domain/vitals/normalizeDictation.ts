@@ -55,6 +55,7 @@ const SUBJECT_RULES: RewriteRule[] = [
   [/\b([\d.]+) (?:bpm|PULSE (?:par |\/ )?min)/g, 'PULSE $1 '],
   [/(^|, |et )([\d.]+) PULSE(?= ,|$)/g, '$1PULSE $2'],
   [/\b([\d.]+ g (?:\/|par) l)/g, 'GLUCOSE $1'],
+  [/\b(\d\d\.\d °)/g, 'TEMP $1'],
   // After another subject these units mean something else: "lit à 40 degrés", "alcool à 70 %".
   [/(^|[,\d%] |\bet |\b(?:il|elle) (?:est )?a )([\d.]+ °)/g, '$1TEMP $2'],
   [/(^|[,\d°] |et )([\d.]+ %)/g, '$1SPO2 $2'],

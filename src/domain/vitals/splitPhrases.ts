@@ -28,10 +28,29 @@ export function splitPhrases(tokens: string[]): Phrase[] {
       phrases.push({ subject, numbers: [], unit: null });
       isOpen = true;
     } else if (phrase !== undefined && isOpen) {
-      isOpen = appendToken(phrase, token, tokens[index - 1] === ',');
+      isOpen =
+        !isUnrelatedNumber(phrase, tokens, index) &&
+        appendToken(phrase, token, tokens[index - 1] === ',');
     }
   });
   return phrases.filter(phrase => phrase.numbers.length > 0);
+}
+
+/** Detects a dose or a count after a reading: "température 38, 1 gramme de paracétamol", "pouls 72 et 2 pansements". */
+function isUnrelatedNumber(
+  { subject, numbers }: Phrase,
+  tokens: string[],
+  index: number,
+): boolean {
+  const [previous, token = '', next = ''] = tokens.slice(index - 1, index + 2);
+  const isDose = subject !== 'GLUCOSE' && (next === 'g' || next === 'mg');
+  const isComplete = numbers.length >= (subject === 'PRESSURE' ? 2 : 1);
+  const startsClause = previous === ',' || previous === 'et';
+  const precedesWord = /^[a-z]/.test(next) && !CONNECTORS.includes(next);
+  return (
+    /^\d/.test(token) &&
+    (isDose || (isComplete && startsClause && precedesWord))
+  );
 }
 
 /** Returns false if token ends the phrase. */
