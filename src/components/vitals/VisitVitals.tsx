@@ -20,7 +20,6 @@ const FIELD_ROWS: VitalSignType[][] = [
 const FLAG_DELAY_MS = 1000;
 
 function VitalsEditor({ visitId }: { visitId: string }): ReactElement {
-  const { t } = useTranslation('vitals');
   const editor = useVitalEntries(visitId);
   const [recentKeystrokeCount, setRecentKeystrokeCount] = useState(0);
   const flaggedTypes =

@@ -52,7 +52,11 @@ const SUBJECT_RULES: RewriteRule[] = [
   [/\b(\d+ \d|[\d.]+)(?: °)? de TEMP/g, 'TEMP $1 OTHER'],
   [/\b((?:\d (?:g )?)?[\d.]+(?: g)?) de GLUCOSE/g, 'GLUCOSE $1 OTHER'],
   [/\b([\d.]+)(?: %)? de (PULSE|SPO2)/g, '$2 $1 OTHER'],
-  [/\b([\d.]+) (?:bpm|PULSE (?:par |\/ )?min)/g, 'PULSE $1 '],
+  [
+    /\b([\d.]+) (?:bpm|PULSE (?:par |\/ )?min(?:utes?)?\b(?! (?:a )?\d))/g,
+    'PULSE $1',
+  ],
+  [/\boxygene (?:a )?([\d.]+ %)/g, 'SPO2 $1'],
   [/(^|, |et )([\d.]+) PULSE(?= ,|$)/g, '$1PULSE $2'],
   [/\b([\d.]+ g (?:\/|par) l)/g, 'GLUCOSE $1'],
   [/\b(\d\d\.\d °)/g, 'TEMP $1'],

@@ -42,6 +42,8 @@ test.each([
   ['pouls nonante-deux', { pulse: 92 }],
   ['pouls 72 par minute', { pulse: 72 }],
   ['68 battements par minute', { pulse: 68 }],
+  ['sat 98 pouls par minute 72', { spo2: 98, pulse: 72 }],
+  ['oxygène 95 %', { spo2: 95 }],
   ['68 pulsations', { pulse: 68 }],
   ['pouls 72, non pardon, 78', { pulse: 78 }],
   ['trente-huit deux de fièvre', { temp: 38.2 }],
