@@ -5,7 +5,8 @@ import { getCareDate } from '../../domain/scoring/performedTime';
 import { UserFacingError } from '../../localization/Message';
 import type { ActionContext } from '../Action';
 import { getEditableDraft } from './getEditableDraft';
-import { refreshDrafts, rescoreDates } from './rescoreDrafts';
+import { rescoreDates } from './rescoreDrafts';
+import { setDraftVisits } from './setDraftVisits';
 
 async function removeVisitFromDraft(
   context: ActionContext,
@@ -17,9 +18,7 @@ async function removeVisitFromDraft(
     await deleteRecord(context.transaction, 'invoice', draft.id);
     return;
   }
-  await refreshDrafts(context, [
-    await updateRecord(context.transaction, 'invoice', draft.id, { visitIds }),
-  ]);
+  await setDraftVisits(context, draft, visitIds);
 }
 
 /** Takes the visit off its draft and keeps the care entered. Refuses a visit that has been sent once. */

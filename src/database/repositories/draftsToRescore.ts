@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Invoice } from '../../api/schema';
 import { joinDateAndTime } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
@@ -14,8 +15,10 @@ export async function listDraftInvoices(
     .selectFrom('invoice')
     .selectAll()
     .where('status', '=', 'draft');
+  // The unary plus keeps SQLite on the index of drafts, not on that of a patient's whole history.
+  const patientId = sql<string>`+patientId`;
   const rows = await (
-    patientIds ? query.where('patientId', 'in', patientIds) : query
+    patientIds ? query.where(patientId, 'in', patientIds) : query
   ).execute();
   return decodeRows('invoice', rows);
 }

@@ -5,6 +5,8 @@ import type { ActTerms } from './actLines';
 import { FULL_PERCENT, sumAmountCents } from './scoredLines';
 import type { ScoredLine } from './scoredLines';
 
+const PAID_RANK_COUNT = 2;
+
 /** One act, or several that take one rank together. */
 interface RankUnit {
   acts: TariffAct[];
@@ -85,23 +87,30 @@ function scoreOrder(table: TariffTable, order: RankUnit[]): ScoredLine[] {
   });
 }
 
+/** Returns the units of the highest value, without those that would pay like an earlier one at every rank. */
+function listTiedUnits(units: RankUnit[]): RankUnit[] {
+  const tiedUnits = units.filter(unit => unit.value === units[0]?.value);
+  const unitsByPricing = groupBy(tiedUnits, ({ isExempt, acts }) =>
+    [isExempt, ...acts.map(act => act.coefficient)].join(),
+  );
+  return [...unitsByPricing.values()].flatMap(equivalentUnits =>
+    equivalentUnits.slice(0, 1),
+  );
+}
+
 /** Returns each way to fill the first rankCount ranks when values tie. units is sorted by falling value. */
 function listTiedOrders(units: RankUnit[], rankCount: number): RankUnit[][] {
   if (rankCount === 0 || units.length === 0) {
     return [units];
   }
-  return units
-    .filter(unit => unit.value === units[0]?.value)
-    .flatMap(first => {
-      const others = units.filter(unit => unit !== first);
-      return listTiedOrders(others, rankCount - 1).map(order => [
-        first,
-        ...order,
-      ]);
-    });
+  return listTiedUnits(units).flatMap(first => {
+    const others = units.filter(unit => unit !== first);
+    return listTiedOrders(others, rankCount - 1).map(order => [
+      first,
+      ...order,
+    ]);
+  });
 }
-
-const PAID_RANK_COUNT = 2;
 
 /** Applies NGAP article 11B to acts sorted by falling value. A tie goes the way that pays more. */
 export function rankActs(

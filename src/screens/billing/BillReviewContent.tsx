@@ -35,6 +35,9 @@ export function BillReviewContent({
       {isFrozen && invoice.status === 'draft' && (
         <Notice tone="info" message={t('review.frozenLines')} />
       )}
+      {invoice.totalCents === 0 && invoice.lines.length > 0 && (
+        <Notice tone="info" message={t('errors.nothingToBill')} />
+      )}
       <Section title={t('review.scoring')}>
         {isFrozen || visits.length === 0 ? (
           <Card>
