@@ -1,7 +1,6 @@
-import type { HolidayRules, Visit } from '../../api/schema';
-import { addLocalDays, getIsoWeekday } from '../dates';
+import type { Visit } from '../../api/schema';
 import type { LocalDate } from '../dates';
-import { isPublicHoliday, SATURDAY } from '../scoring/holidays';
+import { addWorkingDays } from '../scoring/holidays';
 import { getCareDate } from '../scoring/performedTime';
 import { includesDailyFee } from '../scoring/VisitFacts';
 import type { VisitFacts } from '../scoring/VisitFacts';
@@ -35,22 +34,6 @@ export function checkDailyFeeIsBilled(
   return isDailyFeeDay && !hasDailyFee
     ? [createFinding('daily_fee_unbilled', { date }, fix)]
     : [];
-}
-
-function addWorkingDays(
-  holidays: HolidayRules,
-  start: LocalDate,
-  dayCount: number,
-): LocalDate {
-  let date = start;
-  let remainingCount = dayCount;
-  while (remainingCount > 0) {
-    date = addLocalDays(date, 1);
-    if (getIsoWeekday(date) < SATURDAY && !isPublicHoliday(holidays, date)) {
-      remainingCount -= 1;
-    }
-  }
-  return date;
 }
 
 // Code de la sécurité sociale, article R161-47.

@@ -40,3 +40,20 @@ export function isSundayOrHoliday(
 ): boolean {
   return getIsoWeekday(date) === SUNDAY || isPublicHoliday(holidays, date);
 }
+
+/** Counts Monday to Friday, without public holidays. */
+export function addWorkingDays(
+  holidays: HolidayRules,
+  start: LocalDate,
+  dayCount: number,
+): LocalDate {
+  let date = start;
+  let remainingCount = dayCount;
+  while (remainingCount > 0) {
+    date = addLocalDays(date, 1);
+    if (getIsoWeekday(date) < SATURDAY && !isPublicHoliday(holidays, date)) {
+      remainingCount -= 1;
+    }
+  }
+  return date;
+}
