@@ -26,7 +26,7 @@ export function useClaimText(): ClaimText {
         ? t('detail.title')
         : t('detail.numberedTitle', { number }),
     formatReference(invoice) {
-      const count = invoice.visitIds.length;
+      const count = new Set(invoice.lines.map(({ visitId }) => visitId)).size;
       const [line] = invoice.lines;
       return [
         formatNumber(invoice),

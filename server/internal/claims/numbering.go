@@ -5,8 +5,6 @@ import (
 	"fmt"
 	"strings"
 
-	"github.com/google/uuid"
-
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/gateway"
 	"chevet.fr/server/internal/records"
@@ -106,7 +104,7 @@ func (service *Service) registerInvoice(tx *records.Transaction, change *records
 	result := tx.DB().Raw(registerStatement, map[string]any{
 		"nurseID":    tx.NurseID,
 		"invoiceID":  claim.ID,
-		"visitIDs":   "{" + strings.Join(uuid.UUIDs(claim.VisitIDs).Strings(), ",") + "}",
+		"visitIDs":   "{" + strings.Join(claim.listBilledVisitIDs().Strings(), ",") + "}",
 		"revision":   claim.Revision,
 		"content":    content,
 		"hasContent": content != nil,

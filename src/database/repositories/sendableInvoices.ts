@@ -20,7 +20,8 @@ export function listSendableInvoices(
         exists(
           selectFrom('outbox')
             .select('recordId')
-            .whereRef('outbox.recordId', '=', 'invoice.id'),
+            .whereRef('outbox.recordId', '=', 'invoice.id')
+            .where('outbox.refusal', 'is', null),
         ),
       ),
     )

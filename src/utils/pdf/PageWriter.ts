@@ -26,6 +26,7 @@ export interface RowStyle {
 /** Draws rows of wrapped text from the top of A4 pages downwards. */
 export class PageWriter {
   private page: PDFPage;
+  private readonly characterWidths = new Map<string, number>();
   private top = PAGE_HEIGHT - MARGIN;
 
   constructor(
@@ -57,7 +58,7 @@ export class PageWriter {
   ): void {
     const font = isBold ? this.fonts.bold : this.fonts.regular;
     const measureText = (text: string): number =>
-      font.widthOfTextAtSize(text, fontSize);
+      fontSize * this.measureText(font, text);
     const lineHeight = fontSize * LINE_SPACING;
     const columns = cells.map(({ text, widthRatio, align }) => {
       const width = widthRatio * CONTENT_WIDTH;
@@ -99,6 +100,19 @@ export class PageWriter {
         size: PAGE_NUMBER_SIZE,
       }),
     );
+  }
+
+  /** Returns the width at size 1. Shaping a whole text for each candidate line is slow. */
+  private measureText(font: PDFFont, text: string): number {
+    let textWidth = 0;
+    for (const character of text) {
+      const key = font.name + character;
+      const width =
+        this.characterWidths.get(key) ?? font.widthOfTextAtSize(character, 1);
+      this.characterWidths.set(key, width);
+      textWidth += width;
+    }
+    return textWidth;
   }
 
   private drawRule(): void {

@@ -29,6 +29,13 @@ const BLOCK_GAP = 12;
 /** Keeps a heading or a table's titles on the same page as what follows. */
 const MIN_BLOCK_HEIGHT = 70;
 
+const FONT_OPTIONS = {
+  // pdf-lib's subset of Inter loses glyphs.
+  subset: false,
+  // pdf-lib applies no glyph positioning, so computing it only costs time.
+  features: { calt: false, ccmp: false, kern: false, mark: false, mkmk: false },
+};
+
 const TEXT_STYLES = {
   title: { fontSize: 20, isBold: true },
   heading: { fontSize: 11, isBold: true },
@@ -101,10 +108,7 @@ export async function buildPdf(
   document.setTitle(content.title);
   document.setCreator('Chevet');
   const embedFont = async (fontName: FontName): Promise<PDFFont> =>
-    // pdf-lib gives contextual alternates the wrong width.
-    document.embedFont(await documents.readFont(fontName), {
-      features: { calt: false },
-    });
+    document.embedFont(await documents.readFont(fontName), FONT_OPTIONS);
 
   const writer = new PageWriter(document, {
     regular: await embedFont('Inter-Regular'),

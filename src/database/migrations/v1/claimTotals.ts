@@ -47,7 +47,7 @@ export const claimTotalsStatements: string[] = [
 
   `create trigger payment_inserted after insert on payment when new.payer = 'patient'
     begin ${refreshUnpaidInvoice('new.invoiceId')} end`,
-  `create trigger payment_updated after update on payment when new.payer = 'patient'
+  `create trigger payment_updated after update on payment when 'patient' in (old.payer, new.payer)
     begin ${refreshUnpaidInvoice('old.invoiceId')} ${refreshUnpaidInvoice('new.invoiceId')} end`,
   `create trigger payment_deleted after delete on payment when old.payer = 'patient'
     begin ${refreshUnpaidInvoice('old.invoiceId')} end`,
