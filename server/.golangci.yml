@@ -19,10 +19,10 @@ linters:
     depguard:
       rules:
         shipped-code:
-          files: ['!$test', '!**/internal/testserver/**']
+          files: ['!$test', '!**/internal/test*/**']
           deny:
-            - pkg: chevet.fr/server/internal/testserver
-              desc: only tests may import it
+            - pkg: chevet.fr/server/internal/test
+              desc: only tests may import the test support packages
     # Each rule names an unsafe default of a library.
     forbidigo:
       analyze-types: true

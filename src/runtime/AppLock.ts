@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 
-export const LOCK_TIMEOUTS_MINUTES = [1, 5, 15, 60, 240];
+export const LOCK_TIMEOUTS_MINUTES = [5, 15, 30, 60, 240];
 
 const DEFAULT_TIMEOUT_MINUTES = 60;
 const MINUTE_MS = 60_000;

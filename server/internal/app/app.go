@@ -54,6 +54,8 @@ func New(ctx context.Context, environment config.Environment, logOutput io.Write
 		// The parser's error quotes the URL, which may hold a password.
 		return nil, errors.New("REDIS_URL is not a valid Redis URL")
 	}
+	// By default go-redis ignores deadlines, so a stalled Redis would stall requests.
+	redisOptions.ContextTimeoutEnabled = true
 	pool, err := database.OpenPool(settings.DatabaseURL, settings.DatabaseMaxConnections)
 	if err != nil {
 		return nil, err

@@ -3,6 +3,7 @@ package app_test
 import (
 	"io"
 	"net/http"
+	"net/http/httptest"
 	"regexp"
 	"strings"
 	"sync"
@@ -12,8 +13,10 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
+	"chevet.fr/server/api"
 	"chevet.fr/server/internal/app"
 	"chevet.fr/server/internal/config"
+	"chevet.fr/server/internal/testphone"
 	"chevet.fr/server/internal/testserver"
 )
 
@@ -73,6 +76,17 @@ func TestReadinessFailsDuringTheShutdownDelay(t *testing.T) {
 	testserver.WaitUntil(t, "the server drains", func() bool { return strings.Contains(server.ReadLog(), "draining") })
 
 	assert.Equal(t, http.StatusServiceUnavailable, getReadiness())
+}
+
+func TestSyncSucceedsWithoutRedis(t *testing.T) {
+	failingRedis := httptest.NewServer(http.NotFoundHandler())
+	t.Cleanup(failingRedis.Close)
+	server := testserver.Start(t, config.Environment{"REDIS_URL": "redis://" + failingRedis.Listener.Addr().String()})
+	reminder := testphone.BuildRecord(t, api.EntityNameReminder, nil)
+
+	response := testphone.New(server.SignUpNurse(t)).Post(t, reminder.Create())
+
+	assert.Equal(t, http.StatusOK, response.Status)
 }
 
 func TestMetrics(t *testing.T) {

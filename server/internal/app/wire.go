@@ -4,7 +4,6 @@ import (
 	"context"
 	"time"
 
-	"chevet.fr/server/api"
 	"chevet.fr/server/internal/config"
 )
 
@@ -16,15 +15,7 @@ type handlers struct {
 	photoHandlers
 	tariffHandlers
 	supportHandlers
-	unwiredHandlers
 }
-
-// unwiredHandlers is nested deeper than any area's handlers, which take precedence over it.
-type (
-	unwiredHandlers   struct{ unwiredArea }
-	unwiredArea       struct{ unwiredOperations }
-	unwiredOperations struct{ api.StrictServerInterface }
-)
 
 func (app *App) wireAreas() (err error) {
 	if err = app.wireCore(); err != nil {
