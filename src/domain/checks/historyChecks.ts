@@ -25,13 +25,10 @@ function getPeriodStart(
   { date, table }: ScoredVisit,
   history: PastAct[],
   { prescription }: BilledAct,
-  period: Period,
+  period: Exclude<Period, 'visit' | 'day'>,
 ): LocalDate {
   const yearStart = addLocalDays(addLocalMonths(date, -MONTHS_PER_YEAR), 1);
   switch (period) {
-    case 'visit':
-    case 'day':
-      return date;
     case 'week':
       return addLocalDays(date, 1 - getIsoWeekday(date));
     case 'month':
@@ -61,6 +58,9 @@ function listEarlierDates(
   billedAct: BilledAct,
   period: Period,
 ): LocalDate[] {
+  if (period === 'visit' || period === 'day') {
+    return [];
+  }
   const start = getPeriodStart(scored, history, billedAct, period);
   return history
     .filter(
