@@ -32,10 +32,12 @@ export function PrescriberFields({
     control,
     name: ['prescriberId', 'prescriberName'],
   });
-  // The first nine digits of an RPPS fail the check, so it waits until the field is left.
   const { touchedFields } = useFormState({ control, name: 'prescriberId' });
+  // An RPPS starts with 10, and its first nine digits would fail the check.
+  const isTypingRpps =
+    !touchedFields.prescriberId && /^10\d{7}$/.test(prescriberId);
   const isMistyped =
-    touchedFields.prescriberId &&
+    !isTypingRpps &&
     validatePrescriberId(prescriberId) === 'invalid_check_digit';
   const { data: prescribers = [] } = useQuery(listPrescribers, patientId);
   const suggestions = suggestPrescribers(prescribers, {

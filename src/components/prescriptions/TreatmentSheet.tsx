@@ -13,6 +13,9 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { FormDateField, FormTextField } from '../form/FormFields';
 import { TreatmentTimesField } from './TreatmentTimesField';
 
+// Offered when the visits come from another prescription. A dose is due at the nearest visit.
+const USUAL_TIMES = ['08:00', '12:00', '18:00'];
+
 interface TreatmentSheetProps {
   treatment: TreatmentFormInput;
   /** The times of the prescription's acts. */
@@ -37,6 +40,7 @@ export function TreatmentSheet({
   });
   const { control, formState } = form;
   const times = useController({ control, name: 'times' });
+  const offeredTimes = visitTimes.length > 0 ? visitTimes : USUAL_TIMES;
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   return (
@@ -66,7 +70,7 @@ export function TreatmentSheet({
         isOptional
       />
       <TreatmentTimesField
-        visitTimes={[...new Set([...visitTimes, ...treatment.times])].sort()}
+        visitTimes={[...new Set([...offeredTimes, ...treatment.times])].sort()}
         times={times.field.value}
         onChange={times.field.onChange}
         error={times.fieldState.error?.message}
