@@ -22,6 +22,10 @@ test('turns blank optional text into null', () => {
   expect(defineOptionalText(10).parse('  ')).toBeNull();
 });
 
+test('drops a pasted NUL character', () => {
+  expect(defineRequiredText(10).parse('Du\0pont')).toBe('Dupont');
+});
+
 test('names the limit of over-long text', () => {
   expect(getFirstMessage(defineRequiredText(3), 'abcd')).toBe(
     'Enter 3 characters at most.',

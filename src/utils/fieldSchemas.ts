@@ -7,8 +7,13 @@ export function parseDecimal(text: string): number | null {
   return /^(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : null;
 }
 
+/** Pasted or imported text can hold NUL, which PostgreSQL cannot store. */
+export function removeNulCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
 export function defineRequiredText(maxLength: number): z.ZodString {
-  return z.string().trim().min(1).max(maxLength);
+  return z.string().overwrite(removeNulCharacters).trim().min(1).max(maxLength);
 }
 
 /** Blank input becomes null. */
@@ -17,6 +22,7 @@ export function defineOptionalText(
 ): z.ZodType<string | null, string> {
   return z
     .string()
+    .overwrite(removeNulCharacters)
     .trim()
     .max(maxLength)
     .transform(text => (text === '' ? null : text));

@@ -31,8 +31,13 @@ function createFormatters(languageTag: string, locale: Locale): Formatters {
   const numberFormat = new Intl.NumberFormat(languageTag, {
     maximumFractionDigits: 2,
   });
-  const formatDateAs = (isoText: string, pattern: string): string =>
-    format(parseISO(isoText), pattern, { locale });
+
+  function formatDateAs(isoText: string, pattern: string): string {
+    // Before a month name, French writes "1er" and then plain numbers, which is date-fns's `do`.
+    const localPattern =
+      locale === fr ? pattern.replace(/\bd MMM/, 'do MMM') : pattern;
+    return format(parseISO(isoText), localPattern, { locale });
+  }
 
   return {
     formatMoney: cents => moneyFormat.format(cents / 100),

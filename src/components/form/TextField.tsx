@@ -8,6 +8,7 @@ import type { TextInputProps } from 'react-native';
 import { spacing, toPoints } from '../../theme/metrics';
 import { inputTextStyle } from '../../theme/typography';
 import { createStylesHook, useColors } from '../../theme/useColors';
+import { removeNulCharacters } from '../../utils/fieldSchemas';
 import { Column } from '../Layout';
 import { Typography } from '../Typography';
 import { FieldBox, FieldBoxButton } from './FieldBox';
@@ -54,7 +55,7 @@ export function TextField({
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={colors.secondaryText}
-          onChangeText={onChange}
+          onChangeText={text => onChange(removeNulCharacters(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
