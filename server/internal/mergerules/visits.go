@@ -2,6 +2,7 @@ package mergerules
 
 import (
 	"fmt"
+	"time"
 
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/records"
@@ -69,8 +70,19 @@ func mergeValidatedCare(tx *records.Transaction, change *records.Change) error {
 		takeCareFrom(change.Stored, change)
 	default:
 		takeCareFrom(change.PhoneRecord, change)
+		markConcurrentValidations(change)
 	}
 	return nil
+}
+
+// markConcurrentValidations gives a visit validated on two phones a validatedAt that neither holds.
+// An undo from one of them then cannot remove the other's validation before pulling it.
+func markConcurrentValidations(change *records.Change) {
+	storedText, phoneText := change.Stored.String("validatedAt"), change.PhoneRecord.String("validatedAt")
+	latest, err := time.Parse(time.RFC3339, max(storedText, phoneText))
+	if err == nil && isValidated(change.Stored) && storedText != phoneText {
+		change.Proposed["validatedAt"] = latest.Add(time.Millisecond).Format(timestampLayout)
+	}
 }
 
 // mergeUnvalidatedCare keeps a validated visit, unless the nurse undoes that very validation.

@@ -146,3 +146,13 @@ func TestDraftsFromTwoPhonesAreNeverMixed(t *testing.T) {
 	expected := records.Fields{"tariffVersion": nil, "careDate": "2026-10-05"}
 	assert.Equal(t, expected, fixture.Find(fixture.draft).Pick("tariffVersion", "careDate"))
 }
+
+func TestValidationUndoneOfflineKeepsAnotherPhonesValidation(t *testing.T) {
+	fixture := startPractice(t)
+	fixture.validateVisit(t)
+	mistake := fixture.validation.With(records.Fields{"validatedAt": "2027-01-08T08:30:00.000Z"})
+
+	fixture.Synchronize(t, fixture.plannedVisit.Update(mistake), fixture.plannedVisit.With(mistake).Update(undo))
+
+	assert.Equal(t, "validated", fixture.Find(fixture.plannedVisit)["status"])
+}
