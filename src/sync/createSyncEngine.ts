@@ -1,10 +1,9 @@
 import { createSyncStore } from '../store/syncStore';
 import type { SyncStore } from '../store/syncStore';
 import { createStepRunner } from './createStepRunner';
-import { hasHistoryToPull } from './pullHistory';
 import { serializeRuns } from './serializeRuns';
 import { subscribeToTriggers } from './subscribeToTriggers';
-import { loadCheckpoint, toSyncState } from './syncCursor';
+import { hasHistoryToPull, loadCheckpoint, toSyncState } from './syncCursor';
 import type { SyncContext } from './SyncStep';
 import { SYNC_STEPS } from './syncSteps';
 import { createTimer, getRetryDelayMs } from './timers';

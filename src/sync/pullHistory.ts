@@ -6,11 +6,6 @@ import type { SyncContext } from './SyncStep';
 /** Bounds how long a claim waits behind the history. */
 const PAGES_PER_RUN = 20;
 
-export async function hasHistoryToPull(context: SyncContext): Promise<boolean> {
-  const checkpoint = await loadCheckpoint(context);
-  return checkpoint !== null && checkpoint.remainingCount > 0;
-}
-
 /** Lets the next request leave, and touches be handled, before a page is stored. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));

@@ -55,6 +55,11 @@ export async function loadSyncCursor(
   return (await loadCheckpoint(context))?.cursor ?? null;
 }
 
+export async function hasHistoryToPull(context: StorageContext): Promise<boolean> {
+  const checkpoint = await loadCheckpoint(context);
+  return checkpoint !== null && checkpoint.remainingCount > 0;
+}
+
 export async function clearSyncCursor(context: StorageContext): Promise<void> {
   const key = await getStorageKey(context);
   await context.services.keyValueStorage.removeItem(key);

@@ -6,6 +6,7 @@ import { toLocalDate } from '../domain/dates';
 import { applyPulledRecords } from './applyPulledRecords';
 import { applyTombstones } from './applyTombstones';
 import { sendBatch } from './batches';
+import { notePushedInvoices } from './reconcileDrafts';
 import { loadCheckpoint, saveCheckpoint, toSyncState } from './syncCursor';
 import type { SyncContext } from './SyncStep';
 
@@ -48,6 +49,7 @@ async function settleMutations(
     await markRefused(transaction, mutationId, error);
   }
   await removeMutations(transaction, [...appliedIds]);
+  await notePushedInvoices(transaction, sentMutations);
 }
 
 async function advanceCheckpoint(

@@ -1,20 +1,28 @@
 import type { RegisteredStep } from './createStepRunner';
 import { exchangeRecords, pushPendingRecords } from './exchangeRecords';
 import { pullHistory } from './pullHistory';
+import { reconcileDrafts } from './reconcileDrafts';
 import { reconcileVisitPlans } from './reconcileVisitPlans';
 import { refreshTariffs } from './refreshTariffs';
 import { sendInvoices } from './sendInvoices';
 import { refreshTickets } from './support/refreshTickets';
 import { sendSupportItems } from './support/sendSupportItems';
+import type { SyncStep } from './SyncStep';
 import { transferPhotos } from './transferPhotos';
 
 const MINUTE_MS = 60_000;
 
-/** In order. Besides exchangeRecords, a step without a schedule makes no request unless it has work. */
+/** One step, since reconciling needs a complete pull. */
+const synchronizeRecords: SyncStep = async context => {
+  await exchangeRecords(context);
+  await reconcileVisitPlans(context);
+  await reconcileDrafts(context);
+  await pushPendingRecords(context);
+};
+
+/** In order. After the first, a step without a schedule makes no request unless it has work. */
 export const SYNC_STEPS: RegisteredStep[] = [
-  { run: exchangeRecords },
-  { run: reconcileVisitPlans },
-  { run: pushPendingRecords },
+  { run: synchronizeRecords },
   { run: sendInvoices },
   { run: refreshTariffs, schedule: { intervalMs: 60 * MINUTE_MS } },
   { run: sendSupportItems },

@@ -15,6 +15,7 @@ func Register(store *records.Store) {
 	store.AddMergeRule(api.EntityNamePatient, patients.mergePatient)
 	store.AddMergeRule(api.EntityNamePrescription, keepUsedPrescription)
 	store.AddMergeRule(api.EntityNameVisit, mergeVisit)
+	store.AddMergeRule(api.EntityNameVisit, patients.eraseWithdrawnCare)
 	store.AddMergeRule(api.EntityNameInvoice, mergeInvoice)
 	for _, name := range patients.childEntities {
 		store.AddMergeRule(name, checkParentPatient)

@@ -1,7 +1,6 @@
 package mergerules
 
 import (
-	"fmt"
 	"slices"
 	"time"
 
@@ -15,6 +14,8 @@ type patientRules struct {
 	// childEntities lists the entities that have a patientId, parents first.
 	childEntities []api.EntityName
 }
+
+type childHandler func(api.EntityName, uuid.UUID) error
 
 func isHidden(patient records.Fields) bool {
 	return patient["deletedAt"] != nil
@@ -54,9 +55,13 @@ func (rules patientRules) deletePatient(tx *records.Transaction, change *records
 			return err
 		}
 	}
-	// Children go first: a phone keeps the parents of any validated visit that it still holds.
+	return rules.handleAllChildren(tx, change.RecordID, handleChild)
+}
+
+// handleAllChildren goes from children to parents: a phone keeps the parents of any validated visit that it still holds.
+func (rules patientRules) handleAllChildren(tx *records.Transaction, patientID uuid.UUID, handle childHandler) error {
 	for _, name := range slices.Backward(rules.childEntities) {
-		if err := forEachChild(tx, name, change.RecordID, "true", handleChild); err != nil {
+		if err := forEachChild(tx, name, patientID, "true", handle); err != nil {
 			return err
 		}
 	}
@@ -70,7 +75,7 @@ func deleteUpcomingCare(tx *records.Transaction, patientID uuid.UUID) error {
 	return forEachChild(tx, api.EntityNameReminder, patientID, "NOT done", tx.Delete)
 }
 
-func forEachChild(tx *records.Transaction, name api.EntityName, patientID uuid.UUID, condition string, handle func(api.EntityName, uuid.UUID) error) error {
+func forEachChild(tx *records.Transaction, name api.EntityName, patientID uuid.UUID, condition string, handle childHandler) error {
 	children, err := tx.List(name, "patient_id = @patient AND "+condition, records.Arguments{"patient": patientID})
 	if err != nil {
 		return err
@@ -90,43 +95,4 @@ func hasBilledCare(tx *records.Transaction, patientID uuid.UUID) (bool, error) {
 		return hasVisit, err
 	}
 	return tx.Exists(api.EntityNameInvoice, "patient_id = @patient AND number IS NOT NULL", arguments)
-}
-
-// checkParentPatient runs when a record is attached to a patient.
-func checkParentPatient(tx *records.Transaction, change *records.Change) error {
-	patientID := change.Proposed.ID("patientId")
-	if patientID == uuid.Nil || patientID == change.Stored.ID("patientId") {
-		return nil
-	}
-	patient, exists, err := tx.Find(api.EntityNamePatient, patientID)
-	if err != nil || exists {
-		return discardIf(isHidden(patient) && isUpcomingCare(change), err)
-	}
-	isDeleted, err := tx.IsDeleted(api.EntityNamePatient, patientID)
-	if err != nil {
-		return err
-	}
-	if !isDeleted {
-		return records.Refuse("parent_missing", "patientId", fmt.Sprintf("patient %s does not exist", patientID))
-	}
-	return discardUnless(isKeptWithoutPatient(tx, change, patientID))
-}
-
-func isUpcomingCare(change *records.Change) bool {
-	return (change.Entity == api.EntityNameVisit && change.Proposed["status"] == "planned") ||
-		(change.Entity == api.EntityNameReminder && change.Proposed["done"] == false)
-}
-
-// isKeptWithoutPatient accepts billed care for a deleted patient, and the records that go with it.
-func isKeptWithoutPatient(tx *records.Transaction, change *records.Change, patientID uuid.UUID) (bool, error) {
-	switch {
-	case change.Entity == api.EntityNameVisit:
-		return isValidated(change.Proposed), nil
-	case change.Entity == api.EntityNameInvoice && !isDraft(change.Proposed):
-		return true, nil
-	case isUpcomingCare(change):
-		return false, nil
-	default:
-		return hasBilledCare(tx, patientID)
-	}
 }

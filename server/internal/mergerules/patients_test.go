@@ -78,3 +78,13 @@ func TestPrescriptionOfAValidatedVisitIsNotDeleted(t *testing.T) {
 
 	assert.Equal(t, fixture.prescription.Fields, fixture.Find(fixture.prescription))
 }
+
+func TestValidationUndoneForADeletedPatientLeavesNoRecord(t *testing.T) {
+	fixture := startPractice(t)
+	fixture.Synchronize(t, fixture.patient.Delete())
+	fixture.validateVisit(t)
+
+	fixture.Synchronize(t, fixture.validatedVisit.Update(undo))
+
+	assert.Empty(t, fixture.Records)
+}

@@ -2,6 +2,7 @@ package mergerules
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"chevet.fr/server/api"
@@ -111,9 +112,13 @@ func isVisitFrozen(tx *records.Transaction, visit records.Fields) (bool, error) 
 	return invoice != nil && !isDraft(invoice), err
 }
 
+// findInvoiceOf returns nil unless the visit and an invoice name each other.
 func findInvoiceOf(tx *records.Transaction, visit records.Fields) (invoice records.Fields, err error) {
 	if visit["invoiceId"] != nil {
 		invoice, _, err = tx.Find(api.EntityNameInvoice, visit.ID("invoiceId"))
+	}
+	if !slices.Contains(invoice.IDs("visitIds"), visit.ID("id")) {
+		invoice = nil
 	}
 	return invoice, err
 }

@@ -19,6 +19,8 @@ export interface SyncTables {
   };
   /** Pulled deletions, kept so that a restored server can be told of them. */
   tombstone: Tombstone;
+  /** Invoices to check against their visits, once the result of their push has been pulled. */
+  pushedInvoice: { patientId: string; invoiceId: string };
   /** One row, which a new database does not share with any other. */
   databaseIdentity: { id: string };
 }

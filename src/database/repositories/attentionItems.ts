@@ -11,10 +11,15 @@ import type { Reader } from '../schema';
 /** The others appear as these are resolved. */
 const MAX_LISTED_ITEMS = 20;
 
-/** Groups refused mutations by record. Dependent ones form one group, as they share one cause. */
-export const attentionKey = sql<string>`iif(refusal ->> 'code' in ${selectValues(DEPENDENT_CODES)}, 'dependent', recordId)`;
+/** Groups the refused mutations that share a cause. A visit's conflict goes with that of its invoice. */
+export const attentionKey = sql<string>`case
+  when refusal ->> 'code' in ${selectValues(DEPENDENT_CODES)} then 'dependent'
+  when refusal ->> 'code' = 'visit_already_billed'
+    then coalesce(fields ->> 'invoiceId', previous ->> 'invoiceId', recordId)
+  else recordId
+end`;
 
-/** A group of refused mutations, described by its first one. */
+/** A group of refused mutations, described by its last one. */
 export interface AttentionItem {
   key: string;
   kind: RefusalKind;
@@ -55,18 +60,18 @@ async function describeMutation(
 export async function listAttentionItems(
   reader: Reader,
 ): Promise<AttentionItem[]> {
-  // With min(), SQLite takes the other columns from the row that holds the minimum.
+  // With max(), SQLite takes the other columns from the row that holds the maximum.
   const rows = await reader
     .selectFrom('outbox')
     .selectAll()
     .select(({ fn }) => [
       attentionKey.as('key'),
-      fn.min('sequence').as('firstSequence'),
+      fn.max('sequence').as('lastSequence'),
       fn.count<number>('recordId').distinct().as('recordCount'),
     ])
     .where('refusal', 'is not', null)
     .groupBy('key')
-    .orderBy('firstSequence')
+    .orderBy('lastSequence')
     .limit(MAX_LISTED_ITEMS)
     .execute();
   return Promise.all(

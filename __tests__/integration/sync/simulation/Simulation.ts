@@ -14,12 +14,14 @@ import { PHONE_COUNT } from './generateSteps';
 import { addPatient, OPERATIONS } from './operations';
 
 /** The phone reports no network while its transport works, so it syncs only when a step says so. */
-async function startSteppedApp(nurse: TestNurse): Promise<HeadlessApp> {
+async function startSteppedApp(nurse: TestNurse, shareSession): Promise<HeadlessApp> {
   const { device, services } = createNodePhone(nurse.serverUrl);
   services.network = { ...services.network, isOnline: () => false };
   setFakeTime(device, '2027-01-08T09:00');
   const runtime = await createRuntime(services);
+  services.transport.interceptRequests(shareSession);
   await signIn(runtime, nurse);
+  services.transport.interceptRequests(null);
   return { device, services, runtime };
 }
 
@@ -42,8 +44,11 @@ export class Simulation {
   private delayedRequests: (() => Promise<unknown>)[] = [];
 
   async start(nurse: TestNurse) {
+    // Hashing the password once per phone would be a large part of a run.
+    let signInResponse;
+    const shareSession = (_, forwardRequest) => (signInResponse ??= forwardRequest()).then(response => ({ ...response }));
     for (let index = 0; index < PHONE_COUNT; index += 1) {
-      this.apps.push(await startSteppedApp(nurse));
+      this.apps.push(await startSteppedApp(nurse, shareSession));
     }
     await this.apps[0].runtime.runAction(addPatient, 0);
     await this.apps[0].runtime.runAction(addPatient, 1);

@@ -16,6 +16,11 @@ export const syncStatements: string[] = [
     recordId text not null,
     primary key (entity, recordId)
   ) strict, without rowid`,
+  `create table pushedInvoice (
+    patientId text not null,
+    invoiceId text not null,
+    primary key (patientId, invoiceId)
+  ) strict, without rowid`,
   'create table databaseIdentity (id text not null) strict',
   'insert into databaseIdentity values (lower(hex(randomblob(16))))',
 ];
