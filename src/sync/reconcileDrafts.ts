@@ -9,16 +9,33 @@ import type { WriteTransaction } from '../database/schema';
 import { hasHistoryToPull } from './syncCursor';
 import type { SyncContext } from './SyncStep';
 
-export async function notePushedInvoices(transaction: WriteTransaction, mutations: Mutation[]): Promise<void> {
+export async function notePushedInvoices(
+  transaction: WriteTransaction,
+  mutations: Mutation[],
+): Promise<void> {
   const rows = mutations.flatMap(({ entity, recordId, previous, fields }) => {
     const patientId = fields.patientId ?? previous?.patientId;
-    const invoiceIds = entity === 'invoice' ? [recordId] : [previous?.invoiceId, fields.invoiceId];
-    return invoiceIds.filter(invoiceId => invoiceId && patientId).map(invoiceId => [patientId, invoiceId]);
+    const invoiceIds =
+      entity === 'invoice'
+        ? [recordId]
+        : [previous?.invoiceId, fields.invoiceId];
+    return invoiceIds
+      .filter(invoiceId => invoiceId && patientId)
+      .map(invoiceId => [patientId, invoiceId]);
   });
-  await insertRows(transaction, 'pushedInvoice', ['patientId', 'invoiceId'], rows, 'on conflict do nothing');
+  await insertRows(
+    transaction,
+    'pushedInvoice',
+    ['patientId', 'invoiceId'],
+    rows,
+    'on conflict do nothing',
+  );
 }
 
-async function reconcilePatient(context: ActionContext, patientId: string): Promise<void> {
+async function reconcilePatient(
+  context: ActionContext,
+  patientId: string,
+): Promise<void> {
   const { transaction } = context;
   // Unsent edits hide the server's state. Their push starts another cycle.
   if ((await listPendingRows(transaction, 1)).length > 0) {
@@ -33,7 +50,10 @@ async function reconcilePatient(context: ActionContext, patientId: string): Prom
     return;
   }
   const drafts = await listDraftInvoices(transaction, [patientId]);
-  const invoiceIds = new Set([...drafts.map(draft => draft.id), ...pushedInvoices.map(row => row.invoiceId)]);
+  const invoiceIds = new Set([
+    ...drafts.map(draft => draft.id),
+    ...pushedInvoices.map(row => row.invoiceId),
+  ]);
   for (const invoiceId of invoiceIds) {
     await relinkInvoice(context, patientId, invoiceId);
   }
@@ -45,13 +65,20 @@ async function reconcilePatient(context: ActionContext, patientId: string): Prom
  */
 export async function reconcileDrafts(context: SyncContext): Promise<void> {
   const { database, services } = context;
-  const patients = await database.reader.selectFrom('pushedInvoice').select('patientId').distinct().execute();
+  const patients = await database.reader
+    .selectFrom('pushedInvoice')
+    .select('patientId')
+    .distinct()
+    .execute();
   if (patients.length === 0 || (await hasHistoryToPull(context))) {
     return;
   }
   for (const { patientId } of patients) {
     await database.runTransaction(transaction =>
-      reconcilePatient({ transaction, now: services.clock.getNow() }, patientId),
+      reconcilePatient(
+        { transaction, now: services.clock.getNow() },
+        patientId,
+      ),
     );
   }
 }

@@ -55,7 +55,9 @@ export async function loadSyncCursor(
   return (await loadCheckpoint(context))?.cursor ?? null;
 }
 
-export async function hasHistoryToPull(context: StorageContext): Promise<boolean> {
+export async function hasHistoryToPull(
+  context: StorageContext,
+): Promise<boolean> {
   const checkpoint = await loadCheckpoint(context);
   return checkpoint !== null && checkpoint.remainingCount > 0;
 }

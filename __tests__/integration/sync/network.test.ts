@@ -12,27 +12,46 @@ import { storeCapturedPhoto } from '../../../src/sync/photoFiles';
 import { loadSyncCursor } from '../../../src/sync/syncCursor';
 import { openApp } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
-import { addRecords, interceptNextPush, pushAndLoseReply, setOnline, startPractice, synchronizeApps } from './practice';
-import { listPhoneRecords, listServerRecords, readServerSnapshot } from './snapshots';
+import {
+  addRecords,
+  interceptNextPush,
+  pushAndLoseReply,
+  setOnline,
+  startPractice,
+  synchronizeApps,
+} from './practice';
+import {
+  listPhoneRecords,
+  listServerRecords,
+  readServerSnapshot,
+} from './snapshots';
 
 const backend = setUpBackend();
 
-const createHttpError = (request, status) => new AxiosError(`status ${status}`, undefined, request, null, { status });
+const createHttpError = (request, status) =>
+  new AxiosError(`status ${status}`, undefined, request, null, { status });
 
 const waitUntilSent = ({ runtime }) =>
-  waitUntil('the outbox is empty', async () => (await countUnsentWork(runtime.database.reader)) === 0);
+  waitUntil(
+    'the outbox is empty',
+    async () => (await countUnsentWork(runtime.database.reader)) === 0,
+  );
 
 test('scenario 1: delivers an edit and a record made while a push is in flight', async () => {
   const { nurse, phone, patient } = await startPractice(backend);
   const latePatient = buildPatient({ lastName: 'Tardif' });
   interceptNextPush(phone, async (_, forwardRequest) => {
     const response = await forwardRequest();
-    await phone.runtime.runAction(updatePatient, patient.id, { address: 'second edit' });
+    await phone.runtime.runAction(updatePatient, patient.id, {
+      address: 'second edit',
+    });
     await phone.runtime.runAction(createPatient, latePatient);
     return response;
   });
 
-  await phone.runtime.runAction(updatePatient, patient.id, { address: 'first edit' });
+  await phone.runtime.runAction(updatePatient, patient.id, {
+    address: 'first edit',
+  });
   await synchronizeApps(phone);
 
   expect((await readServerSnapshot(nurse)).patient).toMatchObject({
@@ -45,15 +64,21 @@ test('scenario 2: applies a push once when its reply is lost, and keeps a later 
   const { nurse, phone, patient } = await startPractice(backend);
   const tablet = await openApp(nurse);
   setOnline(false, phone);
-  await phone.runtime.runAction(updatePatient, patient.id, { address: 'from the phone' });
+  await phone.runtime.runAction(updatePatient, patient.id, {
+    address: 'from the phone',
+  });
   await pushAndLoseReply(phone);
-  await tablet.runtime.runAction(updatePatient, patient.id, { address: 'from the tablet' });
+  await tablet.runtime.runAction(updatePatient, patient.id, {
+    address: 'from the tablet',
+  });
   await synchronizeApps(tablet);
   const cursorBeforeRetry = await loadSyncCursor(tablet.runtime);
 
   await synchronizeApps(phone);
 
-  expect(await listPhoneRecords(phone, 'patient')).toMatchObject([{ address: 'from the tablet' }]);
+  expect(await listPhoneRecords(phone, 'patient')).toMatchObject([
+    { address: 'from the tablet' },
+  ]);
   expect(await loadSyncCursor(phone.runtime)).toBe(cursorBeforeRetry);
 });
 
@@ -61,19 +86,35 @@ test('scenario 8: drains a backlog above the body limit in batches, and its phot
   const { nurse, phone, prescription } = await startPractice(backend);
   setOnline(false, phone);
   const longText = '€'.repeat(1000);
-  await addRecords(phone, 'patient', Array.from({ length: 700 }, () => buildPatient({ accessNotes: longText, allergies: longText })));
-  const { temporaryUris } = await phone.services.camera.capturePhotos('camera', 1);
+  await addRecords(
+    phone,
+    'patient',
+    Array.from({ length: 700 }, () =>
+      buildPatient({ accessNotes: longText, allergies: longText }),
+    ),
+  );
+  const { temporaryUris } = await phone.services.camera.capturePhotos(
+    'camera',
+    1,
+  );
   const photoId = await storeCapturedPhoto(phone.runtime, temporaryUris[0]);
-  await phone.runtime.runAction(updatePrescription, prescription.id, { photoIds: [photoId] });
+  await phone.runtime.runAction(updatePrescription, prescription.id, {
+    photoIds: [photoId],
+  });
   // A proxy whose limit is below the app's usual batch.
   phone.services.transport.interceptRequests((request, forwardRequest) =>
-    request.data?.length > 150_000 ? Promise.reject(createHttpError(request, 413)) : forwardRequest(),
+    request.data?.length > 150_000
+      ? Promise.reject(createHttpError(request, 413))
+      : forwardRequest(),
   );
 
   await synchronizeApps(phone);
 
   expect(await listServerRecords(nurse, 'patient')).toHaveLength(701);
-  expect((await nurse.api.get(`/prescriptions/${prescription.id}/photos/${photoId}`)).status).toBe(200);
+  expect(
+    (await nurse.api.get(`/prescriptions/${prescription.id}/photos/${photoId}`))
+      .status,
+  ).toBe(200);
 });
 
 test('scenario 9: retries a failed push unprompted', async () => {
@@ -81,19 +122,27 @@ test('scenario 9: retries a failed push unprompted', async () => {
   // In the background the websocket is closed, so no signal can prompt the retry.
   phone.device.setState({ isInForeground: false });
   await synchronizeApps(phone);
-  const failPush = jest.fn(request => Promise.reject(createHttpError(request, 503)));
+  const failPush = jest.fn(request =>
+    Promise.reject(createHttpError(request, 503)),
+  );
   interceptNextPush(phone, failPush);
 
-  await phone.runtime.runAction(updatePatient, patient.id, { address: '3 rue Neuve' });
+  await phone.runtime.runAction(updatePatient, patient.id, {
+    address: '3 rue Neuve',
+  });
   await waitUntilSent(phone);
 
   expect(failPush).toHaveBeenCalledTimes(1);
-  expect(await listServerRecords(nurse, 'patient')).toMatchObject([{ address: '3 rue Neuve' }]);
+  expect(await listServerRecords(nurse, 'patient')).toMatchObject([
+    { address: '3 rue Neuve' },
+  ]);
 });
 
 test('scenario 10: times out on a server that never answers, and is up to date only after the retry', async () => {
   const { phone, patient } = await startPractice(backend);
-  const silentServer = createServer(socket => socket.unref()).listen(0, '127.0.0.1').unref();
+  const silentServer = createServer(socket => socket.unref())
+    .listen(0, '127.0.0.1')
+    .unref();
   await once(silentServer, 'listening');
   interceptNextPush(phone, (request, forwardRequest) => {
     request.baseURL = `http://127.0.0.1:${silentServer.address().port}`;
@@ -109,7 +158,9 @@ test('scenario 10: times out on a server that never answers, and is up to date o
     }
   });
 
-  await phone.runtime.runAction(updatePatient, patient.id, { address: '3 rue Neuve' });
+  await phone.runtime.runAction(updatePatient, patient.id, {
+    address: '3 rue Neuve',
+  });
   await waitUntilSent(phone);
   await waitUntil('the cycle has ended', () => !store.getState().isSyncing);
   silentServer.close();
@@ -119,8 +170,15 @@ test('scenario 10: times out on a server that never answers, and is up to date o
 
 test("keeps the outbox when a captive portal answers in the server's name", async () => {
   const { phone, patient } = await startPractice(backend);
-  phone.services.transport.interceptRequests(async config => ({ status: 200, data: '<html></html>', headers: {}, config }));
-  await phone.runtime.runAction(updatePatient, patient.id, { address: '3 rue Neuve' });
+  phone.services.transport.interceptRequests(async config => ({
+    status: 200,
+    data: '<html></html>',
+    headers: {},
+    config,
+  }));
+  await phone.runtime.runAction(updatePatient, patient.id, {
+    address: '3 rue Neuve',
+  });
 
   await expect(synchronizeApps(phone)).rejects.toThrow('has no cursor');
 
@@ -150,8 +208,14 @@ test('an edit reaches a phone on another server instance unprompted', async () =
   // The first edit could also arrive through the sync that follows each connection.
   for (const address of ['first edit', 'second edit']) {
     await phone.runtime.runAction(updatePatient, patient.id, { address });
-    await waitUntil('the tablet has the edit', async () => (await listPhoneRecords(tablet, 'patient'))[0].address === address);
+    await waitUntil(
+      'the tablet has the edit',
+      async () =>
+        (await listPhoneRecords(tablet, 'patient'))[0].address === address,
+    );
   }
 
-  expect(await listPhoneRecords(tablet, 'patient')).toMatchObject([{ address: 'second edit' }]);
+  expect(await listPhoneRecords(tablet, 'patient')).toMatchObject([
+    { address: 'second edit' },
+  ]);
 });

@@ -8,15 +8,26 @@ import { updateRecord } from '../../../src/database/writeRecords';
 import { clearSyncCursor } from '../../../src/sync/syncCursor';
 import { openApp, restartApp, showScreens } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
-import { addRecords, setOnline, startPractice, synchronizeApps } from './practice';
-import { listPhoneRecords, readPhoneSnapshot, readServerSnapshot } from './snapshots';
+import {
+  addRecords,
+  setOnline,
+  startPractice,
+  synchronizeApps,
+} from './practice';
+import {
+  listPhoneRecords,
+  readPhoneSnapshot,
+  readServerSnapshot,
+} from './snapshots';
 
 const backend = setUpBackend();
 
 const THREE_PAGES = 2100;
 
 const buildOldReminders = count =>
-  Array.from({ length: count }, () => buildReminder({ dueAt: '2025-03-01T12:00', done: true }));
+  Array.from({ length: count }, () =>
+    buildReminder({ dueAt: '2025-03-01T12:00', done: true }),
+  );
 
 /** The tablet is offline and has no sync in progress. */
 async function startPracticeWithTablet() {
@@ -29,7 +40,12 @@ async function startPracticeWithTablet() {
 
 const waitUntilSessionWaits = condition =>
   waitUntil(`a PostgreSQL session has ${condition}`, async () =>
-    Boolean(await runSql(backend.databaseUrl, `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND ${condition}`)),
+    Boolean(
+      await runSql(
+        backend.databaseUrl,
+        `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND ${condition}`,
+      ),
+    ),
   );
 
 test('scenario 3: delivers a row that commits after a later write has started and a phone has pulled', async () => {
@@ -55,16 +71,29 @@ test('scenario 3: delivers a row that commits after a later write has started an
   await synchronizeApps(phone, tablet, reader);
 
   const reminders = await listPhoneRecords(reader, 'reminder');
-  expect(reminders.map(reminder => reminder.text).sort()).toEqual(['held', 'later']);
+  expect(reminders.map(reminder => reminder.text).sort()).toEqual([
+    'held',
+    'later',
+  ]);
 });
 
 test('scenario 4: pulls three pages of rows that one transaction wrote', async () => {
   const { nurse, phone, tablet, patient } = await startPracticeWithTablet();
-  await addRecords(phone, 'visit', Array.from({ length: THREE_PAGES }, () => buildVisit(patient.id)));
+  await addRecords(
+    phone,
+    'visit',
+    Array.from({ length: THREE_PAGES }, () => buildVisit(patient.id)),
+  );
   await synchronizeApps(phone, tablet);
   expect(await listPhoneRecords(tablet, 'visit')).toHaveLength(2103);
 
-  const deletion = { id: patient.id, entity: 'patient', recordId: patient.id, operation: 'delete', fields: {} };
+  const deletion = {
+    id: patient.id,
+    entity: 'patient',
+    recordId: patient.id,
+    operation: 'delete',
+    fields: {},
+  };
   await nurse.api.post('/sync', { cursor: null, mutations: [deletion] });
   await synchronizeApps(tablet);
 
@@ -81,8 +110,13 @@ test('scenario 5: converges when rows change between two pages of a first sync',
     const response = await forwardRequest();
     if (response.data.includes('"hasMore":true')) {
       // One end of the list has been pulled and the other has not.
-      for (const [edited, deleted] of [reminders.splice(0, 2), reminders.splice(-2)]) {
-        await phone.runtime.runAction(({ transaction }) => updateRecord(transaction, 'reminder', edited.id, { done: false }));
+      for (const [edited, deleted] of [
+        reminders.splice(0, 2),
+        reminders.splice(-2),
+      ]) {
+        await phone.runtime.runAction(({ transaction }) =>
+          updateRecord(transaction, 'reminder', edited.id, { done: false }),
+        );
         await phone.runtime.runAction(deleteReminder, deleted.id);
       }
       await synchronizeApps(phone);
@@ -93,7 +127,9 @@ test('scenario 5: converges when rows change between two pages of a first sync',
   await synchronizeApps(tablet);
 
   expect(reminders.length).toBeLessThan(THREE_PAGES);
-  expect(await readPhoneSnapshot(tablet)).toEqual(await readServerSnapshot(nurse));
+  expect(await readPhoneSnapshot(tablet)).toEqual(
+    await readServerSnapshot(nurse),
+  );
 });
 
 /** After stepLimit commits, cursor writes, requests and replies, all of them fail, as in a killed app. */
@@ -145,20 +181,30 @@ test('scenario 11: resumes from the last page when the app is killed at each ste
     setOnline(false, tablet);
   }
 
-  expect(await readPhoneSnapshot(tablet)).toEqual(await readServerSnapshot(nurse));
+  expect(await readPhoneSnapshot(tablet)).toEqual(
+    await readServerSnapshot(nurse),
+  );
 });
 
 test('scenario 11: shows Today when a visit arrives before its patient', async () => {
   const { phone, tablet } = await startPracticeWithTablet();
   const latePatient = buildPatient({ firstName: 'Lucien', lastName: 'Tardif' });
   await addRecords(phone, 'patient', [latePatient]);
-  await addRecords(phone, 'visit', [buildVisit(latePatient.id, { plannedAt: '2027-01-08T11:00' })]);
+  await addRecords(phone, 'visit', [
+    buildVisit(latePatient.id, { plannedAt: '2027-01-08T11:00' }),
+  ]);
   await addRecords(phone, 'reminder', buildOldReminders(1000));
-  await phone.runtime.runAction(({ transaction }) => updateRecord(transaction, 'patient', latePatient.id, { address: 'second page' }));
+  await phone.runtime.runAction(({ transaction }) =>
+    updateRecord(transaction, 'patient', latePatient.id, {
+      address: 'second page',
+    }),
+  );
   await synchronizeApps(phone);
   tablet.services.transport.interceptRequests(async (_, forwardRequest) => {
     const response = await forwardRequest();
-    return response.data.includes('second page') ? Promise.reject(new Error('second page lost')) : response;
+    return response.data.includes('second page')
+      ? Promise.reject(new Error('second page lost'))
+      : response;
   });
   await expect(synchronizeApps(tablet)).rejects.toThrow('second page lost');
   expect(await listPhoneRecords(tablet, 'visit')).toHaveLength(4);

@@ -1,4 +1,7 @@
-import { buildPatient, buildPrescription } from '../../../dev/factories/patients';
+import {
+  buildPatient,
+  buildPrescription,
+} from '../../../dev/factories/patients';
 import { createNetworkError } from '../../../dev/fakes/createFakeTransport';
 import type { RequestInterceptor } from '../../../dev/fakes/createFakeTransport';
 import { signUpNurse } from '../../../dev/node/signUpNurse';
@@ -29,16 +32,24 @@ export async function startPractice(backend: Backend) {
   const nurse = await signUpNurse(backend.url);
   const phone = await openApp(nurse);
   const patient = buildPatient();
-  const prescription = buildPrescription(patient.id, { issuedOn: '2027-01-06', startOn: '2027-01-06', durationDays: 3 });
+  const prescription = buildPrescription(patient.id, {
+    issuedOn: '2027-01-06',
+    startOn: '2027-01-06',
+    durationDays: 3,
+  });
   await phone.runtime.runAction(createPatient, patient);
   await phone.runtime.runAction(createPrescription, prescription);
   await synchronizeApps(phone);
-  const visits = (await listPhoneRecords(phone, 'visit')).sort((a, b) => a.plannedAt.localeCompare(b.plannedAt));
+  const visits = (await listPhoneRecords(phone, 'visit')).sort((a, b) =>
+    a.plannedAt.localeCompare(b.plannedAt),
+  );
   return { nurse, phone, patient, prescription, visits };
 }
 
 export function addRecords(app: HeadlessApp, entity, records) {
-  return app.runtime.database.runTransaction(transaction => insertRecords(transaction, entity, records));
+  return app.runtime.database.runTransaction(transaction =>
+    insertRecords(transaction, entity, records),
+  );
 }
 
 export async function billVisit(app: HeadlessApp, visitId: string) {
@@ -47,10 +58,14 @@ export async function billVisit(app: HeadlessApp, visitId: string) {
   return invoiceId;
 }
 
-export const readSyncBody = request => (request.url === '/sync' ? JSON.parse(request.data) : null);
+export const readSyncBody = request =>
+  request.url === '/sync' ? JSON.parse(request.data) : null;
 
 /** Passes the next request that carries mutations to interceptor. */
-export function interceptNextPush(app: HeadlessApp, interceptor: RequestInterceptor) {
+export function interceptNextPush(
+  app: HeadlessApp,
+  interceptor: RequestInterceptor,
+) {
   const { transport } = app.services;
   transport.interceptRequests((request, forwardRequest) => {
     if (!readSyncBody(request)?.mutations.length) {

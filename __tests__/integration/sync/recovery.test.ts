@@ -5,15 +5,28 @@ import { sql } from 'kysely';
 import { buildPatient } from '../../../dev/factories/patients';
 import { buildReminder } from '../../../dev/factories/visits';
 import { runServerCommand } from '../../../dev/stack/goServer';
-import { createDatabaseIfAbsent, dropDatabase } from '../../../dev/stack/postgres';
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+} from '../../../dev/stack/postgres';
 import { getDataDirectory } from '../../../dev/stack/startBackend';
 import { deletePatient } from '../../../src/actions/patients/deletePatient';
 import { updatePatient } from '../../../src/actions/patients/updatePatient';
 import { MIGRATIONS } from '../../../src/database/migrations/migrateDatabase';
 import { closeApp, openApp, restartApp } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
-import { addRecords, billVisit, setOnline, startPractice, synchronizeApps } from './practice';
-import { listPhoneRecords, listServerRecords, readServerSnapshot } from './snapshots';
+import {
+  addRecords,
+  billVisit,
+  setOnline,
+  startPractice,
+  synchronizeApps,
+} from './practice';
+import {
+  listPhoneRecords,
+  listServerRecords,
+  readServerSnapshot,
+} from './snapshots';
 
 const backend = setUpBackend();
 const runProgram = promisify(execFile);
@@ -25,7 +38,12 @@ afterEach(() => {
 
 async function dumpDatabase() {
   const dumpPath = path.join(getDataDirectory(backend.name), 'chevet.dump');
-  await runProgram('pg_dump', ['--format=custom', '--file', dumpPath, backend.databaseUrl]);
+  await runProgram('pg_dump', [
+    '--format=custom',
+    '--file',
+    dumpPath,
+    backend.databaseUrl,
+  ]);
   return dumpPath;
 }
 
@@ -34,7 +52,12 @@ async function restoreDatabase(dumpPath) {
   await backend.server.stop();
   await dropDatabase(backend.name);
   await createDatabaseIfAbsent(backend.name);
-  await runProgram('pg_restore', ['--single-transaction', '--dbname', backend.databaseUrl, dumpPath]);
+  await runProgram('pg_restore', [
+    '--single-transaction',
+    '--dbname',
+    backend.databaseUrl,
+    dumpPath,
+  ]);
   await runServerCommand(backend.environment, ['restore']);
   await backend.startInstance(backend.server.port);
 }
@@ -55,12 +78,22 @@ test('scenario 18: recovers from the phones what a restored backup lacks, and re
   const newPhone = await openApp(nurse);
   const thirdId = await billVisit(newPhone, visits[2].id);
   // Takes the server's version past the first phone's cursor.
-  await addRecords(newPhone, 'reminder', Array.from({ length: 50 }, () => buildReminder()));
+  await addRecords(
+    newPhone,
+    'reminder',
+    Array.from({ length: 50 }, () => buildReminder()),
+  );
   await synchronizeApps(newPhone, phone);
 
   const server = await readServerSnapshot(nurse);
-  expect(server.invoice).toMatchObject({ [firstId]: { number: 1 }, [secondId]: { number: 2, revision: 1 }, [thirdId]: { number: 3 } });
-  expect(backend.gateway.listSubmissions(nurse.id).map(({ invoiceId }) => invoiceId)).toEqual([firstId, secondId, thirdId]);
+  expect(server.invoice).toMatchObject({
+    [firstId]: { number: 1 },
+    [secondId]: { number: 2, revision: 1 },
+    [thirdId]: { number: 3 },
+  });
+  expect(
+    backend.gateway.listSubmissions(nurse.id).map(({ invoiceId }) => invoiceId),
+  ).toEqual([firstId, secondId, thirdId]);
   expect(server.visit[visits[1].id].status).toBe('validated');
   expect(Object.keys(server.patient)).toEqual([patient.id]);
   expect(await listPhoneRecords(phone, 'reminder')).toHaveLength(50);
@@ -68,12 +101,18 @@ test('scenario 18: recovers from the phones what a restored backup lacks, and re
 
 test('scenario 22: keeps unsent work and fills a new column after an upgrade', async () => {
   const { nurse, phone, patient } = await startPractice(backend);
-  await phone.runtime.runAction(updatePatient, patient.id, { allergies: 'Iode' });
+  await phone.runtime.runAction(updatePatient, patient.id, {
+    allergies: 'Iode',
+  });
   await synchronizeApps(phone);
   setOnline(false, phone);
-  await phone.runtime.runAction(updatePatient, patient.id, { address: 'unsent edit' });
+  await phone.runtime.runAction(updatePatient, patient.id, {
+    address: 'unsent edit',
+  });
   // The database of a version that did not know the field.
-  await sql`alter table patient drop column allergies`.execute(phone.runtime.database.reader);
+  await sql`alter table patient drop column allergies`.execute(
+    phone.runtime.database.reader,
+  );
   await closeApp(phone);
 
   MIGRATIONS.push(['alter table patient add column allergies text']);

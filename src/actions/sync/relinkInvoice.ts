@@ -5,28 +5,31 @@ import type { Reader } from '../../database/schema';
 import { deleteRecord, updateRecord } from '../../database/writeRecords';
 import type { ActionContext } from '../Action';
 import { rescoreDrafts } from '../billing/rescoreDrafts';
+import { setDraftVisits } from '../billing/setDraftVisits';
 import { validateVisit } from '../billing/validateVisit';
 
-/** The server refuses a line whose visit is not on the invoice, so lines are cleared until the rescoring. */
-const NO_AMOUNTS: Partial<Invoice> = {
-  lines: [],
-  totalCents: 0,
-  fundShareCents: 0,
-  complementaryShareCents: 0,
-  patientShareCents: 0,
-};
-
 /** False for a record that is neither on the phone nor known to be deleted. */
-async function isPulled(reader: Reader, entity: EntityName, recordId: string): Promise<boolean> {
+async function isPulled(
+  reader: Reader,
+  entity: EntityName,
+  recordId: string,
+): Promise<boolean> {
   const tombstone = await reader
     .selectFrom('tombstone')
     .select('recordId')
     .where(builder => builder.and({ entity, recordId }))
     .executeTakeFirst();
-  return tombstone !== undefined || (await findRecord(reader, entity, recordId)) !== null;
+  return (
+    tombstone !== undefined ||
+    (await findRecord(reader, entity, recordId)) !== null
+  );
 }
 
-async function listLinkedVisits(reader: Reader, patientId: string, invoiceId: string): Promise<Visit[]> {
+async function listLinkedVisits(
+  reader: Reader,
+  patientId: string,
+  invoiceId: string,
+): Promise<Visit[]> {
   const rows = await reader
     .selectFrom('visit')
     .selectAll()
@@ -35,7 +38,11 @@ async function listLinkedVisits(reader: Reader, patientId: string, invoiceId: st
   return decodeRows('visit', rows);
 }
 
-async function setDraftVisits(context: ActionContext, draft: Invoice, linkedVisits: Visit[]): Promise<void> {
+async function alignDraft(
+  context: ActionContext,
+  draft: Invoice,
+  linkedVisits: Visit[],
+): Promise<void> {
   const { transaction } = context;
   const visitIds = linkedVisits.map(visit => visit.id);
   const unlinkedIds = draft.visitIds.filter(id => !visitIds.includes(id));
@@ -50,7 +57,7 @@ async function setDraftVisits(context: ActionContext, draft: Invoice, linkedVisi
   if (visitIds.length === 0) {
     await deleteRecord(transaction, 'invoice', draft.id);
   } else {
-    await updateRecord(transaction, 'invoice', draft.id, { visitIds, ...NO_AMOUNTS });
+    await setDraftVisits(context, draft, visitIds);
   }
   await rescoreDrafts(context, { patientId: draft.patientId });
 }
@@ -59,16 +66,27 @@ async function setDraftVisits(context: ActionContext, draft: Invoice, linkedVisi
  * Makes an invoice agree with the visits that name it. A first draft takes exactly those visits.
  * A visit that names a deleted invoice, or one queued without it, gets a draft of its own.
  */
-export async function relinkInvoice(context: ActionContext, patientId: string, invoiceId: string): Promise<void> {
+export async function relinkInvoice(
+  context: ActionContext,
+  patientId: string,
+  invoiceId: string,
+): Promise<void> {
   const { transaction } = context;
   const invoice = await findRecord(transaction, 'invoice', invoiceId);
-  const linkedVisits = await listLinkedVisits(transaction, patientId, invoiceId);
+  const linkedVisits = await listLinkedVisits(
+    transaction,
+    patientId,
+    invoiceId,
+  );
   if (invoice?.status === 'draft' && invoice.number === null) {
-    await setDraftVisits(context, invoice, linkedVisits);
+    await alignDraft(context, invoice, linkedVisits);
     return;
   }
   for (const { id } of linkedVisits) {
-    if (!invoice?.visitIds.includes(id) && (await isPulled(transaction, 'invoice', invoiceId))) {
+    if (
+      !invoice?.visitIds.includes(id) &&
+      (await isPulled(transaction, 'invoice', invoiceId))
+    ) {
       await updateRecord(transaction, 'visit', id, { invoiceId: null });
       await validateVisit(context, id);
     }

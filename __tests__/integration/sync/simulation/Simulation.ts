@@ -14,7 +14,10 @@ import { PHONE_COUNT } from './generateSteps';
 import { addPatient, OPERATIONS } from './operations';
 
 /** The phone reports no network while its transport works, so it syncs only when a step says so. */
-async function startSteppedApp(nurse: TestNurse, shareSession): Promise<HeadlessApp> {
+async function startSteppedApp(
+  nurse: TestNurse,
+  shareSession,
+): Promise<HeadlessApp> {
   const { device, services } = createNodePhone(nurse.serverUrl);
   services.network = { ...services.network, isOnline: () => false };
   setFakeTime(device, '2027-01-08T09:00');
@@ -28,13 +31,21 @@ async function startSteppedApp(nurse: TestNurse, shareSession): Promise<Headless
 async function readValidations(app: HeadlessApp) {
   const visits = await listPhoneRecords(app, 'visit');
   return new Map(
-    visits.filter(visit => visit.status === 'validated').map(visit => [visit.id, visit.validatedAt]),
+    visits
+      .filter(visit => visit.status === 'validated')
+      .map(visit => [visit.id, visit.validatedAt]),
   );
 }
 
 /** Ids are random, so targets are ordered by their content for a seed to repeat. */
 const getSortKey = record =>
-  [record.lastName, record.slotAt, record.careDate, record.status, record.durationDays].join();
+  [
+    record.lastName,
+    record.slotAt,
+    record.careDate,
+    record.status,
+    record.durationDays,
+  ].join();
 
 /** One nurse's phones, running real actions over a faulty network. */
 export class Simulation {
@@ -46,7 +57,8 @@ export class Simulation {
   async start(nurse: TestNurse) {
     // Hashing the password once per phone would be a large part of a run.
     let signInResponse;
-    const shareSession = (_, forwardRequest) => (signInResponse ??= forwardRequest()).then(response => ({ ...response }));
+    const shareSession = (_, forwardRequest) =>
+      (signInResponse ??= forwardRequest()).then(response => ({ ...response }));
     for (let index = 0; index < PHONE_COUNT; index += 1) {
       this.apps.push(await startSteppedApp(nurse, shareSession));
     }
@@ -57,7 +69,9 @@ export class Simulation {
 
   async stop() {
     await Promise.all(this.apps.map(app => app.runtime.close()));
-    await Promise.all(this.apps.map(app => app.services.databaseStorage.deleteDatabase()));
+    await Promise.all(
+      this.apps.map(app => app.services.databaseStorage.deleteDatabase()),
+    );
   }
 
   async runStep({ type, phoneIndex, action, fault }) {
@@ -82,7 +96,9 @@ export class Simulation {
   }
 
   listValidatedVisitIds() {
-    return [...this.standingValidations].filter(([, validations]) => validations.size > 0).map(([visitId]) => visitId);
+    return [...this.standingValidations]
+      .filter(([, validations]) => validations.size > 0)
+      .map(([visitId]) => visitId);
   }
 
   private async synchronizeAll() {
@@ -99,16 +115,25 @@ export class Simulation {
     const { targets, run } = OPERATIONS[operation];
     const candidates = (await listPhoneRecords(app, targets.entity))
       .filter(targets.filter)
-      .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+      .sort((first, second) =>
+        getSortKey(first).localeCompare(getSortKey(second)),
+      );
     if (candidates.length === 0) {
       return;
     }
     const validationsBefore = await readValidations(app);
     try {
-      await app.runtime.runAction(run, candidates[choice % candidates.length], choice, candidates);
+      await app.runtime.runAction(
+        run,
+        candidates[choice % candidates.length],
+        choice,
+        candidates,
+      );
     } catch (error) {
       // The app may refuse an action, which then changes nothing.
-      if (!(error instanceof UserFacingError || error instanceof RecordNotFoundError)) {
+      if (!(
+        error instanceof UserFacingError || error instanceof RecordNotFoundError
+      )) {
         throw error;
       }
     }

@@ -13,13 +13,32 @@ const action = fc.record({
   operation: fc.constantFrom(...operationNames),
   choice: fc.nat(999),
 });
-const fault = fc.constantFrom('none', 'none', 'dropRequest', 'dropReply', 'repeatRequest', 'delayRequest', 'delayReply');
+const fault = fc.constantFrom(
+  'none',
+  'none',
+  'dropRequest',
+  'dropReply',
+  'repeatRequest',
+  'delayRequest',
+  'delayReply',
+);
 
 const step = fc.oneof(
   { weight: 12, arbitrary: fc.record({ type: fc.constant('act'), action }) },
   // The action runs while a delayed reply is on its way.
-  { weight: 5, arbitrary: fc.record({ type: fc.constant('sync'), phoneIndex, fault, action }) },
-  { weight: 1, arbitrary: fc.record({ type: fc.constant('restart'), phoneIndex }) },
+  {
+    weight: 5,
+    arbitrary: fc.record({
+      type: fc.constant('sync'),
+      phoneIndex,
+      fault,
+      action,
+    }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({ type: fc.constant('restart'), phoneIndex }),
+  },
 );
 
 export function generateSteps(seed: number) {

@@ -1,4 +1,8 @@
-import { buildPatient, buildPrescribedAct, buildPrescription } from '../../../../dev/factories/patients';
+import {
+  buildPatient,
+  buildPrescribedAct,
+  buildPrescription,
+} from '../../../../dev/factories/patients';
 import { queueInvoice } from '../../../../src/actions/billing/queueInvoice';
 import { refreshDrafts } from '../../../../src/actions/billing/rescoreDrafts';
 import { undoValidation } from '../../../../src/actions/billing/undoValidation';
@@ -44,12 +48,24 @@ async function sendDraft(context, invoiceId) {
   }
 }
 
-const patients = { entity: 'patient', filter: patient => patient.deletedAt === null };
+const patients = {
+  entity: 'patient',
+  filter: patient => patient.deletedAt === null,
+};
 const prescriptions = { entity: 'prescription', filter: () => true };
 const visits = { entity: 'visit', filter: () => true };
-const openVisits = { entity: 'visit', filter: visit => visit.status !== 'validated' };
-const validatedVisits = { entity: 'visit', filter: visit => visit.status === 'validated' };
-const drafts = { entity: 'invoice', filter: invoice => invoice.status === 'draft' };
+const openVisits = {
+  entity: 'visit',
+  filter: visit => visit.status !== 'validated',
+};
+const validatedVisits = {
+  entity: 'visit',
+  filter: visit => visit.status === 'validated',
+};
+const drafts = {
+  entity: 'invoice',
+  filter: invoice => invoice.status === 'draft',
+};
 
 /** Each run is an action on one of the phone's targets: (context, target, choice, targets). */
 export const OPERATIONS = {
@@ -59,34 +75,76 @@ export const OPERATIONS = {
   },
   editPatient: {
     targets: patients,
-    run: (context, { id }, choice) => updatePatient(context, id, { [choice % 2 ? 'address' : 'memberNo']: `A${choice}` }),
+    run: (context, { id }, choice) =>
+      updatePatient(context, id, {
+        [choice % 2 ? 'address' : 'memberNo']: `A${choice}`,
+      }),
   },
-  deletePatient: { targets: patients, run: (context, { id }) => deletePatient(context, id) },
+  deletePatient: {
+    targets: patients,
+    run: (context, { id }) => deletePatient(context, id),
+  },
   prescribeCare: { targets: patients, run: prescribeCare },
   replanCare: {
     targets: prescriptions,
-    run: (context, { id }, choice) => updatePrescription(context, id, { durationDays: 1 + (choice % 3) }),
+    run: (context, { id }, choice) =>
+      updatePrescription(context, id, { durationDays: 1 + (choice % 3) }),
   },
-  deletePrescription: { targets: prescriptions, run: (context, { id }) => deletePrescription(context, id) },
-  moveVisit: { targets: openVisits, run: (context, { id, plannedAt }) => moveVisit(context, id, addLocalMinutes(plannedAt, 10)) },
-  skipVisit: { targets: openVisits, run: (context, { id }) => skipVisit(context, id, 'patient_absent') },
-  writeNote: { targets: visits, run: (context, { id }, choice) => saveVisitNote(context, id, `Note ${choice}`) },
+  deletePrescription: {
+    targets: prescriptions,
+    run: (context, { id }) => deletePrescription(context, id),
+  },
+  moveVisit: {
+    targets: openVisits,
+    run: (context, { id, plannedAt }) =>
+      moveVisit(context, id, addLocalMinutes(plannedAt, 10)),
+  },
+  skipVisit: {
+    targets: openVisits,
+    run: (context, { id }) => skipVisit(context, id, 'patient_absent'),
+  },
+  writeNote: {
+    targets: visits,
+    run: (context, { id }, choice) =>
+      saveVisitNote(context, id, `Note ${choice}`),
+  },
   addTravel: {
     targets: visits,
-    run: (context, { id }, choice) => recordCare(context, id, { travel: { zone: 'plain', roundTripKm: choice % 20 } }),
+    run: (context, { id }, choice) =>
+      recordCare(context, id, {
+        travel: { zone: 'plain', roundTripKm: choice % 20 },
+      }),
   },
-  validateVisit: { weight: 6, targets: openVisits, run: (context, { id }) => validateAsPlanned(context, id) },
-  undoValidation: { weight: 2, targets: validatedVisits, run: (context, { id }) => undoValidation(context, id) },
+  validateVisit: {
+    weight: 6,
+    targets: openVisits,
+    run: (context, { id }) => validateAsPlanned(context, id),
+  },
+  undoValidation: {
+    weight: 2,
+    targets: validatedVisits,
+    run: (context, { id }) => undoValidation(context, id),
+  },
   mergeDrafts: {
     weight: 2,
     targets: drafts,
     run: (context, { patientId }, _, allDrafts) =>
-      mergeDrafts(context, allDrafts.filter(draft => draft.patientId === patientId).map(draft => draft.id)),
+      mergeDrafts(
+        context,
+        allDrafts
+          .filter(draft => draft.patientId === patientId)
+          .map(draft => draft.id),
+      ),
   },
-  sendDraft: { weight: 2, targets: drafts, run: (context, { id }) => sendDraft(context, id) },
+  sendDraft: {
+    weight: 2,
+    targets: drafts,
+    run: (context, { id }) => sendDraft(context, id),
+  },
   billVisit: {
     weight: 2,
     targets: openVisits,
-    run: async (context, { id }) => sendDraft(context, await validateAsPlanned(context, id)),
+    run: async (context, { id }) =>
+      sendDraft(context, await validateAsPlanned(context, id)),
   },
 };
