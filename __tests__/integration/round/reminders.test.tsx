@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPrescription } from '../../../dev/factories/patients';
 import { queueInvoice } from '../../../src/actions/billing/queueInvoice';
+import { updatePatient } from '../../../src/actions/patients/updatePatient';
 import { createPrescription } from '../../../src/actions/prescriptions/createPrescription';
 import { completeReminder } from '../../../src/actions/reminders/completeReminder';
 import { createReminder } from '../../../src/actions/reminders/createReminder';
@@ -203,6 +204,16 @@ describe('a prescription whose last day is 17 January', () => {
       createPrescription,
       buildPrescription(patient.id, { startOn: '2027-01-18' }),
     );
+
+    expect(await listDueKinds(app, REMINDER_TIME)).toEqual([]);
+  });
+
+  test('raises nothing for a deleted patient', async () => {
+    const { app, patient } = await openEndingCare();
+
+    await app.runtime.runAction(updatePatient, patient.id, {
+      deletedAt: '2027-01-08T08:00:00.000Z',
+    });
 
     expect(await listDueKinds(app, REMINDER_TIME)).toEqual([]);
   });

@@ -29,15 +29,7 @@ function OutcomeBadge({ entry }: { entry: RoundEntry }): ReactElement {
   return <InvoiceStatusBadge status={entry.invoiceStatus} />;
 }
 
-interface FinishedVisitCardProps {
-  entry: RoundEntry;
-  actSummary: string;
-}
-
-function FinishedVisitCardView({
-  entry,
-  actSummary,
-}: FinishedVisitCardProps): ReactElement {
+function FinishedVisitCardView({ entry }: { entry: RoundEntry }): ReactElement {
   const { t } = useTranslation('visit');
   const navigation = useNavigation<RootNavigation>();
   const { formatMoney } = useFormatters();
@@ -45,7 +37,7 @@ function FinishedVisitCardView({
   const isSkipped = visit.status === 'skipped';
   const description = isSkipped
     ? t(`skipReasons.${visit.skipReason ?? 'other'}`)
-    : actSummary;
+    : t('acts.count', { count: visit.performedActs.length });
   return (
     <Card onPress={() => navigation.navigate('Visit', { visitId: visit.id })}>
       <Row>
@@ -69,10 +61,7 @@ function FinishedVisitCardView({
           </Row>
           <Row gap="small">
             <Column fill>
-              <Typography
-                variant="secondary"
-                numberOfLines={1}
-              >{`${getTimePart(getVisitTime(visit))} · ${description}`}</Typography>
+              <Typography variant="secondary">{`${getTimePart(getVisitTime(visit))} · ${description}`}</Typography>
             </Column>
             <OutcomeBadge entry={entry} />
           </Row>

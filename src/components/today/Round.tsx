@@ -49,18 +49,17 @@ export function Round({ date, entries, children }: RoundProps): ReactElement {
 
   function renderEntry(entry: RoundEntry): ReactElement {
     const { visit } = entry;
-    const actSummary = formatActSummary(visit, getActLabel);
     return isVisitOpen(visit) ? (
       <OpenVisitCard
         key={visit.id}
         entry={entry}
-        actSummary={actSummary}
+        actSummary={formatActSummary(visit, getActLabel)}
         isNext={entry === nextEntry}
         isLate={date === today && isVisitLate(visit, now)}
         isOnLaterDay={date > today}
       />
     ) : (
-      <FinishedVisitCard entry={entry} actSummary={actSummary} />
+      <FinishedVisitCard entry={entry} />
     );
   }
 

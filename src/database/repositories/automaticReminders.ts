@@ -74,14 +74,36 @@ async function listRejectionReminders(reader: Reader): Promise<Reminder[]> {
   return decodeRows('invoice', rows).map(createRejectionReminder);
 }
 
+/** A deletion merged from another phone can leave the patient's visits and prescriptions in place. */
+async function omitDeletedPatients(
+  reader: Reader,
+  reminders: Reminder[],
+): Promise<Reminder[]> {
+  const patientIds = new Set(
+    reminders.flatMap(({ patientId }) => patientId ?? []),
+  );
+  const patients = await reader
+    .selectFrom('patient')
+    .select(['id', 'deletedAt'])
+    .where('id', 'in', [...patientIds])
+    .execute();
+  const currentIds = new Set<string | null>(
+    patients.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id),
+  );
+  return reminders.filter(({ patientId }) => currentIds.has(patientId));
+}
+
 /** Returns the automatic reminders that are due by the end of period, dismissed ones included. */
 export async function listAutomaticReminders(
   reader: Reader,
   period: ReminderPeriod,
 ): Promise<Reminder[]> {
-  return [
+  const careReminders = [
     ...(await listLateVisitReminders(reader, period)),
     ...(await listEndingReminders(reader, period)),
+  ];
+  return [
+    ...(await omitDeletedPatients(reader, careReminders)),
     ...(await listRejectionReminders(reader)),
   ];
 }
