@@ -3,7 +3,7 @@ import { deleteRecord, updateRecord } from '../../database/writeRecords';
 import { groupDrafts } from '../../domain/claims/groupDrafts';
 import { UserFacingError } from '../../localization/Message';
 import type { ActionContext } from '../Action';
-import { rescoreDrafts } from '../billing/rescoreDrafts';
+import { setDraftVisits } from '../billing/setDraftVisits';
 
 /** Moves the visits of one group of drafts to the earliest draft, and returns its id. */
 export async function mergeDrafts(
@@ -27,9 +27,10 @@ export async function mergeDrafts(
     }
     await deleteRecord(transaction, 'invoice', source.id);
   }
-  await updateRecord(transaction, 'invoice', target.id, {
-    visitIds: drafts.flatMap(draft => draft.visitIds),
-  });
-  await rescoreDrafts(context, { patientId: target.patientId });
+  await setDraftVisits(
+    context,
+    target,
+    drafts.flatMap(draft => draft.visitIds),
+  );
   return target.id;
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Claim } from '../../domain/claims/balances';
 import { listDueShares } from '../../domain/claims/dueShares';
+import type { PaymentCalendar } from '../../domain/claims/dueShares';
 import { countDaysBetween } from '../../domain/dates';
 import { useClaimText } from '../../hooks/useClaimText';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useNow';
 import type { RootNavigation } from '../../navigation/types';
 import { formatFullName } from '../../utils/names';
 import { Card } from '../Card';
@@ -19,21 +19,22 @@ import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 
 interface ClaimCardProps {
   claim: Claim;
+  calendar: PaymentCalendar;
   /** Adds the claim's age, and the shares that are merely on their way. */
   isInUnpaidList?: boolean;
 }
 
 function ClaimCardContent({
   claim,
+  calendar,
   isInUnpaidList,
 }: ClaimCardProps): ReactElement {
   const { t } = useTranslation('claims');
   const navigation = useNavigation<RootNavigation>();
   const { formatMoney } = useFormatters();
   const { formatReference } = useClaimText();
-  const today = useToday();
   const isDraft = claim.status === 'draft';
-  const dueShares = listDueShares(claim, today).filter(
+  const dueShares = listDueShares(claim, calendar).filter(
     share =>
       isInUnpaidList || claim.status === 'paid' || share.reason !== 'awaited',
   );
@@ -55,7 +56,10 @@ function ClaimCardContent({
           {isInUnpaidList && (
             <Typography variant="secondary">
               {t('unpaid.age', {
-                count: Math.max(0, countDaysBetween(claim.careDate, today)),
+                count: Math.max(
+                  0,
+                  countDaysBetween(claim.careDate, calendar.today),
+                ),
               })}
             </Typography>
           )}

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { searchClaims } from '../../database/repositories/claimLists';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { EmptyState } from '../EmptyState';
-import { PagedList } from '../PagedList';
-import { ClaimCard } from './ClaimCard';
+import { ClaimList } from './ClaimList';
 
 export function ClaimSearchResults({
   searchText,
@@ -14,9 +13,8 @@ export function ClaimSearchResults({
 }): ReactElement {
   const { t } = useTranslation('claims');
   return (
-    <PagedList
+    <ClaimList
       query={usePagedQuery(searchClaims, searchText)}
-      renderItem={claim => <ClaimCard claim={claim} />}
       emptyState={
         <EmptyState
           glyph={SearchX}

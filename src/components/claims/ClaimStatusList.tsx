@@ -10,8 +10,7 @@ import { DetailRow } from '../DetailRow';
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
 import { Notice } from '../Notice';
-import { PagedList } from '../PagedList';
-import { ClaimCard } from './ClaimCard';
+import { ClaimList } from './ClaimList';
 import { STATUS_STYLES } from './InvoiceStatusBadge';
 
 interface ClaimStatusListProps {
@@ -45,10 +44,9 @@ export function ClaimStatusList({
   ) : null;
 
   return (
-    <PagedList
+    <ClaimList
       query={query}
       header={header}
-      renderItem={claim => <ClaimCard claim={claim} />}
       emptyState={
         <EmptyState
           glyph={STATUS_STYLES[status].glyph}

@@ -5,7 +5,7 @@ import { computeBalances } from '../../domain/claims/balances';
 import type { Claim, PayerBalance } from '../../domain/claims/balances';
 import { getDueReason } from '../../domain/claims/dueShares';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useNow';
+import { usePaymentCalendar } from '../../hooks/usePaymentCalendar';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
@@ -27,14 +27,14 @@ function BalanceBadge({
   balance: PayerBalance;
 }): ReactElement {
   const { t } = useTranslation('claims');
-  const today = useToday();
+  const calendar = usePaymentCalendar();
   if (balance.outstandingCents === 0) {
     return <Badge label={t('shares.settled')} tone="success" />;
   }
   if (balance.outstandingCents < 0) {
     return <Badge label={t('shares.overpaid')} tone="advisory" />;
   }
-  const reason = getDueReason(claim, balance, today);
+  const reason = getDueReason(claim, balance, calendar);
   return (
     <Badge
       label={t(`shares.reasons.${reason}`)}

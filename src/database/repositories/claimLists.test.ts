@@ -22,6 +22,11 @@ const STATUSES = [
   'paid',
 ];
 
+const CALENDAR = {
+  today: '2027-01-08',
+  holidays: { fixedDates: [], daysAfterEaster: [] },
+};
+
 let database;
 beforeEach(async () => {
   database = await openMemoryDatabase();
@@ -144,7 +149,7 @@ async function computeTotals(reader) {
   );
   const dueAmounts = lists
     .flat()
-    .map(claim => sumDueCents(listDueShares(claim, '2027-01-08')));
+    .map(claim => sumDueCents(listDueShares(claim, CALENDAR)));
   return {
     ...Object.fromEntries(
       STATUSES.map((status, index) => [status, summarizeClaims(lists[index])]),

@@ -1,8 +1,7 @@
-import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import type { Payer } from '../../api/schema';
-import { toInstant } from '../dates';
+import type { HolidayRules, Payer } from '../../api/schema';
+import { addLocalDays, toLocalDate } from '../dates';
 import type { LocalDate } from '../dates';
+import { addWorkingDays } from '../scoring/holidays';
 import { computeBalances, listTransfers } from './balances';
 import type { Claim, PayerBalance } from './balances';
 import { listOpenRejections } from './rejectCodes';
@@ -14,12 +13,17 @@ const OTHER_PAYER_DAYS = 30;
 export type DueReason =
   'rejected' | 'recovered' | 'short' | 'overdue' | 'awaited';
 
+export interface PaymentCalendar {
+  today: LocalDate;
+  holidays: HolidayRules;
+}
+
 export interface DueShare extends PayerBalance {
   reason: DueReason;
 }
 
 /** A revision restarts the delay only for the payers that it bills. */
-function getBillingTime(claim: Claim, payer: Payer): Date {
+function getBillingDate(claim: Claim, payer: Payer): LocalDate {
   const queuedEvents = claim.events.filter(
     event => event.type === 'queued' && event.payer === payer,
   );
@@ -29,22 +33,26 @@ function getBillingTime(claim: Claim, payer: Payer): Date {
   const earlierTime = isInCurrentRevision
     ? undefined
     : queuedEvents[queuedEvents.length - 1]?.occurredAt;
-  return new Date(earlierTime ?? claim.queuedAt ?? claim.createdAt);
+  return toLocalDate(
+    new Date(earlierTime ?? claim.queuedAt ?? claim.createdAt),
+  );
 }
 
-function isOverdue(claim: Claim, payer: Payer, today: LocalDate): boolean {
-  const billingTime = getBillingTime(claim, payer);
+function getDueDate(
+  claim: Claim,
+  payer: Payer,
+  holidays: HolidayRules,
+): LocalDate {
+  const billingDate = getBillingDate(claim, payer);
   return payer === 'fund' && claim.mode === 'card'
-    ? differenceInBusinessDays(toInstant(today), billingTime) >
-        FUND_WORKING_DAYS
-    : differenceInCalendarDays(toInstant(today), billingTime) >
-        OTHER_PAYER_DAYS;
+    ? addWorkingDays(holidays, billingDate, FUND_WORKING_DAYS)
+    : addLocalDays(billingDate, OTHER_PAYER_DAYS);
 }
 
 export function getDueReason(
   claim: Claim,
   { payer, receivedCents }: PayerBalance,
-  today: LocalDate,
+  { today, holidays }: PaymentCalendar,
 ): DueReason {
   const transfers = listTransfers(claim, payer);
   if (listOpenRejections(claim).some(rejection => rejection.payer === payer)) {
@@ -56,11 +64,14 @@ export function getDueReason(
   if (receivedCents > 0 || transfers.length > 0) {
     return 'short';
   }
-  return isOverdue(claim, payer, today) ? 'overdue' : 'awaited';
+  return today > getDueDate(claim, payer, holidays) ? 'overdue' : 'awaited';
 }
 
 /** Nothing is due on a draft that has never been sent. */
-export function listDueShares(claim: Claim, today: LocalDate): DueShare[] {
+export function listDueShares(
+  claim: Claim,
+  calendar: PaymentCalendar,
+): DueShare[] {
   if (claim.status === 'draft' && claim.number === null) {
     return [];
   }
@@ -68,6 +79,6 @@ export function listDueShares(claim: Claim, today: LocalDate): DueShare[] {
     .filter(balance => balance.outstandingCents > 0)
     .map(balance => ({
       ...balance,
-      reason: getDueReason(claim, balance, today),
+      reason: getDueReason(claim, balance, calendar),
     }));
 }

@@ -2,11 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { ClaimCard } from '../../components/claims/ClaimCard';
+import { ClaimList } from '../../components/claims/ClaimList';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Typography } from '../../components/Typography';
@@ -65,10 +64,10 @@ export function UnpaidScreen({
       }
       isScrollable={false}
     >
-      <PagedList
+      <ClaimList
         query={query}
         header={header}
-        renderItem={claim => <ClaimCard claim={claim} isInUnpaidList />}
+        isUnpaidList
         emptyState={
           <EmptyState
             glyph={CircleCheck}
