@@ -1,4 +1,5 @@
 import type { Visit, VisitAct } from '../../api/schema';
+import { compareText } from '../compareText';
 import type { LocalDateTime } from '../dates';
 import type { Occurrence } from './occurrences';
 
@@ -53,8 +54,11 @@ export function assignOccurrences(
       }
     }
   }
+  const earliestFirst = [...occurrences].sort((left, right) =>
+    compareText(left.slotAt, right.slotAt),
+  );
   for (const { visit, act } of rescheduledActs) {
-    assignAct(visit, act, occurrences);
+    assignAct(visit, act, earliestFirst);
   }
   return assignments;
 }
