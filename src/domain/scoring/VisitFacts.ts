@@ -39,7 +39,7 @@ export interface VisitFacts extends PatientDay {
 }
 
 /** Returns the care that was given, or the planned care while none is entered. */
-export function listVisitActs(visit: Visit): VisitAct[] {
+function listVisitActs(visit: Visit): VisitAct[] {
   return visit.status === 'planned' ? visit.plannedActs : visit.performedActs;
 }
 

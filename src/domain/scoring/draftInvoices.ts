@@ -40,7 +40,7 @@ export function copyPatientIdentity(patient: Patient): InvoicePatient {
   };
 }
 
-export function copyPrescriptionIdentity(
+function copyPrescriptionIdentity(
   prescription: Prescription,
 ): InvoicePrescription {
   const { id, prescriberId, prescriberName, issuedOn, exemption } =

@@ -2,7 +2,7 @@ import type { PrescribedAct, Prescription, TariffAct } from '../../api/schema';
 import type { LocalDate } from '../dates';
 import { findSuspension, getEndOn } from '../scheduling/carePeriod';
 
-export function isWithinPrescription(
+function isWithinPrescription(
   prescription: Prescription,
   date: LocalDate,
 ): boolean {

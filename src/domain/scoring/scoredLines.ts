@@ -24,7 +24,7 @@ export function divideRoundingHalfUp(
   return Math.floor((2 * dividend + divisor) / (2 * divisor));
 }
 
-export function computeAmountCents(
+function computeAmountCents(
   coefficient: number,
   unitRateCents: number,
   percent: number,
