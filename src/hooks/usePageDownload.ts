@@ -18,7 +18,8 @@ interface PageOutcome<Filter> {
 export interface PageDownload {
   isLoading: boolean;
   hasFailed: boolean;
-  loadMore: () => void;
+  /** Downloads pages until one goes beyond the item with this sort key. */
+  loadPast: (sortKey: string | null) => void;
   /** Starts again from the first page. */
   restart: () => void;
 }
@@ -41,17 +42,25 @@ export function usePageDownload<Filter extends string>(
   const [lastOutcome, setLastOutcome] = useState<PageOutcome<Filter> | null>(
     null,
   );
+  const [targetSortKey, setTargetSortKey] = useState<string | null>(null);
   const outcome = lastOutcome?.request === request ? lastOutcome : null;
+  const nextSortKey = outcome?.nextSortKey ?? null;
   const restart = (): void => setRequest({ filter, before: null });
   if (request.filter !== filter) {
     restart();
+  } else if (
+    nextSortKey !== null &&
+    targetSortKey !== null &&
+    nextSortKey >= targetSortKey
+  ) {
+    setRequest({ filter, before: nextSortKey });
   }
 
   useEffect(() => {
     let isCurrent = true;
     downloadPage(runtime, request.filter, request.before)
       .then(
-        nextSortKey => ({ request, hasFailed: false, nextSortKey }),
+        sortKey => ({ request, hasFailed: false, nextSortKey: sortKey }),
         () => ({ request, hasFailed: true, nextSortKey: null }),
       )
       .then(result => isCurrent && setLastOutcome(result));
@@ -60,16 +69,10 @@ export function usePageDownload<Filter extends string>(
     };
   }, [downloadPage, runtime, request, isOnline, today]);
 
-  function loadMore(): void {
-    if (outcome?.nextSortKey) {
-      setRequest({ filter, before: outcome.nextSortKey });
-    }
-  }
-
   return {
     isLoading: outcome === null,
     hasFailed: outcome?.hasFailed ?? false,
-    loadMore,
+    loadPast: setTargetSortKey,
     restart,
   };
 }

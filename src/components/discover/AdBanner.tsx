@@ -51,14 +51,12 @@ export function AdBanner(): ReactElement | null {
       onPress={() => openLink(ad.targetUrl)}
       style={styles.banner}
     >
+      <Typography variant="secondary">{label}</Typography>
       <Image
         source={{ uri: transport.serverUrl + ad.imagePath }}
         onError={() => setFailedAd(ad)}
         style={[styles.image, { aspectRatio: ad.imageWidth / ad.imageHeight }]}
       />
-      <Typography variant="secondary" align="right">
-        {label}
-      </Typography>
     </Touchable>
   );
 }

@@ -20,7 +20,9 @@ export function Article({ item }: { item: ContentItem }): ReactElement {
       {startsAt !== null && (
         <WebinarSession webinar={{ id, title, startsAt }} />
       )}
-      {mediaUrl !== null && <ContentMedia url={mediaUrl} />}
+      {mediaUrl !== null && (
+        <ContentMedia url={mediaUrl} isWebinar={item.kind === 'webinar'} />
+      )}
       {splitParagraphs(item.body).map((paragraph, index) => (
         <LinkedText key={index} text={paragraph} style={styles.paragraph} />
       ))}

@@ -57,8 +57,16 @@ function Video({ videoId }: { videoId: string }): ReactElement {
   );
 }
 
+interface ContentMediaProps {
+  url: string;
+  isWebinar: boolean;
+}
+
 /** A YouTube address plays in the app; any other opens in the browser. */
-export function ContentMedia({ url }: { url: string }): ReactElement {
+export function ContentMedia({
+  url,
+  isWebinar,
+}: ContentMediaProps): ReactElement {
   const { t } = useTranslation('discover');
   const openLink = useOpenLink();
   const videoId = parseVideoId(url);
@@ -67,7 +75,7 @@ export function ContentMedia({ url }: { url: string }): ReactElement {
   }
   return (
     <Button
-      label={t('media.openLink')}
+      label={t(isWebinar ? 'media.openWebinar' : 'media.openLink')}
       variant="secondary"
       glyph={ExternalLink}
       onPress={() => openLink(url)}

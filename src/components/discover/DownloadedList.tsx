@@ -18,7 +18,7 @@ interface DownloadedListProps<Filter, Item> {
 /** Shows the cached items at once, and refreshes them from the server as the nurse scrolls. */
 export function DownloadedList<
   Filter extends string,
-  Item extends { id: string },
+  Item extends { id: string; sortKey: string },
 >({
   filter,
   listCachedItems,
@@ -31,7 +31,7 @@ export function DownloadedList<
 
   function loadMore(): void {
     query.loadMore();
-    download.loadMore();
+    download.loadPast(query.data?.at(-1)?.sortKey ?? null);
   }
 
   return (

@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { resendQuestion } from '../../actions/discover/questions';
 import type { StoredQuestion } from '../../database/localTables/support';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useTask } from '../../hooks/useTask';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useColors';
 import { Badge } from '../Badge';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
 import { LinkedText } from '../LinkedText';
@@ -21,23 +17,11 @@ interface QuestionProps {
 }
 
 function QuestionStatus({ question }: QuestionProps): ReactElement | null {
-  const { t } = useTranslation(['discover', 'support']);
-  const { runAction } = useRuntime();
-  const resend = useTask(() => runAction(resendQuestion, question.id));
+  const { t } = useTranslation('discover');
   const status =
     question.delivery === 'sent' ? question.status : question.delivery;
   if (status === 'answered') {
     return null;
-  }
-  if (status === 'refused') {
-    return (
-      <Button
-        label={t('support:chat.refused')}
-        variant="danger"
-        isCompact
-        onPress={resend.run}
-      />
-    );
   }
   return (
     <Row>

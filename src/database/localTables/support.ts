@@ -21,7 +21,7 @@ export interface StoredMessage extends Omit<TicketMessage, 'fromAgent'> {
 
 export interface StoredQuestion extends Omit<Question, 'isOwn'> {
   isOwn: 0 | 1;
-  delivery: Delivery;
+  delivery: Exclude<Delivery, 'refused'>;
 }
 
 export interface SupportTables {

@@ -1,7 +1,7 @@
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askQuestion } from '../../actions/discover/questions';
+import { askQuestion } from '../../actions/discover/askQuestion';
 import { DownloadedList } from '../../components/discover/DownloadedList';
 import { QuestionCard } from '../../components/discover/QuestionCard';
 import { EmptyState } from '../../components/EmptyState';

@@ -27,16 +27,19 @@ function useReadReceipt(
   ticketId: string,
   messages: StoredMessage[] | undefined,
 ): void {
-  const { runAction } = useRuntime();
+  const { runAction, sync } = useRuntime();
   const lastReplyAt = messages?.find(
     message => message.agentName !== null,
   )?.sentAt;
   useEffect(() => {
     if (lastReplyAt !== undefined) {
       // If this fails, the replies stay unread until the chat is opened again.
-      runAction(markTicketRead, ticketId, lastReplyAt).catch(() => {});
+      runAction(markTicketRead, ticketId, lastReplyAt).then(
+        sync.requestSync,
+        () => {},
+      );
     }
-  }, [runAction, ticketId, lastReplyAt]);
+  }, [runAction, sync, ticketId, lastReplyAt]);
 }
 
 export function SupportChatScreen({

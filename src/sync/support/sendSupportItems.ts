@@ -1,22 +1,16 @@
 import type { AxiosResponse } from 'axios';
-import { getHttpStatus } from '../../api/apiErrors';
-import type { Question, Ticket, TicketMessage } from '../../api/schema';
+import type { Ticket, TicketMessage } from '../../api/schema';
 import type { WriteTransaction } from '../../database/schema';
 import type { SyncContext } from '../SyncStep';
-import { storeMessage, storeQuestion, storeTicket } from './storeSupportRows';
-
-/** Repeating a request that got one of these would get it again. */
-const REFUSAL_STATUSES = [400, 404, 409];
-
-function isRefusal(error: unknown): boolean {
-  return REFUSAL_STATUSES.includes(getHttpStatus(error) ?? 0);
-}
+import { isRefusal } from './isRefusal';
+import { sendQuestions } from './sendQuestions';
+import { storeMessage, storeTicket } from './storeSupportRows';
 
 /** Stores the server's response to a row, or marks the row refused so that it blocks no other. */
 async function storeOutcome<Data>(
   { database }: SyncContext,
   row: {
-    table: 'supportTicket' | 'supportMessage' | 'discussionQuestion';
+    table: 'supportTicket' | 'supportMessage';
     id: string;
   },
   request: Promise<AxiosResponse<Data>>,
@@ -111,26 +105,6 @@ async function sendMessages(context: SyncContext): Promise<void> {
   }
 }
 
-async function sendQuestions(context: SyncContext): Promise<void> {
-  const questions = await context.database.reader
-    .selectFrom('discussionQuestion')
-    .select(['id', 'contentId', 'text'])
-    .where('delivery', '=', 'pending')
-    .orderBy('askedAt')
-    .execute();
-  for (const { id, contentId, text } of questions) {
-    await storeOutcome(
-      context,
-      { table: 'discussionQuestion', id },
-      context.api.post<Question>(`/content/${contentId}/questions`, {
-        id,
-        text,
-      }),
-      storeQuestion,
-    );
-  }
-}
-
 async function sendReadReceipts({ api, database }: SyncContext): Promise<void> {
   const tickets = await database.reader
     .selectFrom('supportTicket')
@@ -152,8 +126,8 @@ async function sendReadReceipts({ api, database }: SyncContext): Promise<void> {
 
 /** Sends what the nurse wrote. Ids come from the phone, so a repeated request creates nothing. */
 export async function sendSupportItems(context: SyncContext): Promise<void> {
+  await sendQuestions(context);
   await sendTickets(context);
   await sendMessages(context);
-  await sendQuestions(context);
   await sendReadReceipts(context);
 }

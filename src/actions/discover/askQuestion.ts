@@ -22,14 +22,3 @@ export async function askQuestion(
     })
     .execute();
 }
-
-export async function resendQuestion(
-  { transaction }: ActionContext,
-  questionId: string,
-): Promise<void> {
-  await transaction
-    .updateTable('discussionQuestion')
-    .set({ delivery: 'pending' })
-    .where('id', '=', questionId)
-    .execute();
-}
