@@ -30,7 +30,8 @@ export function useClaimText(): ClaimText {
       const [line] = invoice.lines;
       return [
         formatNumber(invoice),
-        count === 1 && line
+        // Without a number, only the time tells a patient's bills of one day apart.
+        invoice.number === null && count === 1 && line
           ? formatDateTime(line.performedAt)
           : formatDate(invoice.careDate),
         count > 1 ? t('reference.visitCount', { count }) : null,

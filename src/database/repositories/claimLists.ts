@@ -42,6 +42,7 @@ export async function listClaimsByStatus(
   const rows = await selectClaims(reader)
     .where('status', '=', status)
     .orderBy('careDate', 'desc')
+    .orderBy('number', 'desc')
     .orderBy('createdAt', 'desc')
     .limit(limit)
     .execute();

@@ -29,7 +29,7 @@ export const claimsStatements: string[] = [
     paidOn text,
     insurerDueCents integer not null
   ) strict`,
-  'create index invoice_status on invoice (status, careDate, createdAt)',
+  'create index invoice_status on invoice (status, careDate, number, createdAt)',
   'create index invoice_patientId on invoice (patientId, careDate)',
   'create index invoice_careDate on invoice (careDate)',
   'create index invoice_number on invoice (number)',
