@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'kysely',
   'uuid',
   'get-port',
+  '@exodus/bytes',
 ];
 
 // Wall-clock rules are tested in the zone of the app's users, daylight saving included.

@@ -18,6 +18,16 @@ export function createFakeDocuments(
     },
     shareFile: async file =>
       device.setState(state => ({ sharedFiles: [...state.sharedFiles, file] })),
+    async shareStreamedFile({ fileName, mimeType, writeContent }) {
+      const parts: string[] = [];
+      await writeContent(async text => {
+        parts.push(text);
+      });
+      const bytes = new TextEncoder().encode(parts.join(''));
+      await this.shareFile({ fileName, mimeType, bytes });
+    },
+    readFile: async dataUri =>
+      new Uint8Array(await (await fetch(dataUri)).arrayBuffer()),
     shareText: async text =>
       device.setState(state => ({ sharedTexts: [...state.sharedTexts, text] })),
   };

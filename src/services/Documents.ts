@@ -4,6 +4,13 @@ export interface DocumentFile {
   bytes: Uint8Array;
 }
 
+export type AppendText = (text: string) => Promise<void>;
+
+/** A UTF-8 file that may be too large to hold in memory. */
+export interface StreamedFile extends Omit<DocumentFile, 'bytes'> {
+  writeContent(appendText: AppendText): Promise<void>;
+}
+
 export type PickResult =
   | { outcome: 'picked'; file: DocumentFile }
   | { outcome: 'cancelled' | 'too_large' };
@@ -14,7 +21,11 @@ export type FontName = 'Inter-Regular' | 'Inter-Bold';
 export interface Documents {
   pickCsvFile(maxByteCount: number): Promise<PickResult>;
   shareFile(file: DocumentFile): Promise<void>;
+  /** Shares nothing if writeContent rejects. */
+  shareStreamedFile(file: StreamedFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Reads one of the app's own files, such as a photo, for embedding in an export. */
+  readFile(uri: string): Promise<Uint8Array>;
   /** Reads a bundled TrueType font, for embedding in a PDF. */
   readFont(fontName: FontName): Promise<Uint8Array>;
 }

@@ -1,4 +1,5 @@
 import {
+  appendFile,
   MainBundlePath,
   mkdir,
   readFileAssets,
@@ -7,9 +8,15 @@ import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { createId } from '../../domain/identifiers/recordIds';
-import type { DocumentFile, Documents, FontName } from '../Documents';
+import type {
+  DocumentFile,
+  Documents,
+  FontName,
+  StreamedFile,
+} from '../Documents';
 import {
   convertPathToUri,
+  convertUriToPath,
   deleteIfExists,
   EXPORT_DIRECTORY,
   readBytes,
@@ -20,16 +27,15 @@ import { pickCsvFile } from './pickCsvFile';
 /** Android reports a share as soon as an app is chosen, before that app has read the file. */
 const EXPORT_LIFETIME_MS = Platform.OS === 'android' ? 5 * 60_000 : 0;
 
-async function shareFile({
-  fileName,
-  mimeType,
-  bytes,
-}: DocumentFile): Promise<void> {
+async function shareTemporaryFile(
+  { fileName, mimeType }: Omit<DocumentFile, 'bytes'>,
+  writeFile: (path: string) => Promise<void>,
+): Promise<void> {
   const directory = `${EXPORT_DIRECTORY}/${createId()}`;
   const path = `${directory}/${fileName.replace(/\//g, '-')}`;
   try {
     await mkdir(directory);
-    await writeBytes(path, bytes);
+    await writeFile(path);
     await Share.open({
       url: convertPathToUri(path),
       type: mimeType,
@@ -38,6 +44,16 @@ async function shareFile({
   } finally {
     setTimeout(() => deleteIfExists(directory), EXPORT_LIFETIME_MS);
   }
+}
+
+function shareFile(file: DocumentFile): Promise<void> {
+  return shareTemporaryFile(file, path => writeBytes(path, file.bytes));
+}
+
+function shareStreamedFile(file: StreamedFile): Promise<void> {
+  return shareTemporaryFile(file, path =>
+    file.writeContent(text => appendFile(path, text, 'utf8')),
+  );
 }
 
 async function shareText(text: string): Promise<void> {
@@ -53,6 +69,8 @@ async function readFont(fontName: FontName): Promise<Uint8Array> {
 export const documents: Documents = {
   pickCsvFile,
   shareFile,
+  shareStreamedFile,
   shareText,
+  readFile: uri => readBytes(convertUriToPath(uri)),
   readFont,
 };
