@@ -23,7 +23,7 @@ function proxyPrefix(
   };
 }
 
-async function createViteConfig(
+export async function createViteConfig(
   backend: Backend,
   port: number,
 ): Promise<InlineConfig> {
