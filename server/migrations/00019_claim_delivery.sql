@@ -8,11 +8,12 @@ CREATE TABLE invoice_numbers (
     UNIQUE (invoice_id, nurse_id)
 );
 
-CREATE TABLE billed_visits (
+-- What only one invoice may bill: a visit, or a patient's daily fee for one date.
+CREATE TABLE billed_items (
     nurse_id uuid NOT NULL REFERENCES nurses (id),
-    visit_id uuid NOT NULL,
+    item_id uuid NOT NULL,
     invoice_id uuid NOT NULL,
-    PRIMARY KEY (visit_id, nurse_id)
+    PRIMARY KEY (nurse_id, item_id)
 );
 
 CREATE TABLE submissions (
@@ -55,5 +56,5 @@ DROP TABLE invalid_events;
 DROP TABLE unmatched_events;
 DROP TABLE gateway_cursor;
 DROP TABLE submissions;
-DROP TABLE billed_visits;
+DROP TABLE billed_items;
 DROP TABLE invoice_numbers;

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { buildPatient } from '../../../dev/factories/patients';
+import {
+  buildPatient,
+  buildPrescribedAct,
+} from '../../../dev/factories/patients';
 import { waitUntil } from '../../../dev/stack/waitUntil';
 import { queueInvoice } from '../../../src/actions/billing/queueInvoice';
 import { mergeDrafts } from '../../../src/actions/claims/mergeDrafts';
 import { queueAllDrafts } from '../../../src/actions/claims/queueAllDrafts';
+import { updatePrescription } from '../../../src/actions/prescriptions/updatePrescription';
+import { validateAsPlanned } from '../../../src/actions/visits/validateAsPlanned';
+import { listRound } from '../../../src/database/repositories/round';
 import { openApp } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import { fillField, tapButton } from '../harness/gestures';
@@ -70,6 +76,37 @@ test('does not bill a visit again in a period that another phone grouped offline
     .listSubmissions(nurse.id)
     .map(({ lines }) => lines.map(line => line.performedAt));
   expect(billedTimes).toEqual([['2027-01-08T09:00'], ['2027-01-07T09:00']]);
+});
+
+test('bills the daily fee once when an offline phone bills another visit of that day', async () => {
+  const { app, nurse, prescription } = await openPractice(backend);
+  const acts = ['daily_fee_light', 'im_injection'].map(actCode =>
+    buildPrescribedAct({ actCode, times: ['09:00', '18:00'] }),
+  );
+  await app.runtime.runAction(updatePrescription, prescription.id, { acts });
+  await app.runtime.sync.synchronize();
+  const offlinePhone = await openApp(nurse, { now: '2027-01-08T18:00' });
+  offlinePhone.device.setState({ isOnline: false });
+  const [, evening] = await listRound(
+    offlinePhone.runtime.database.reader,
+    '2027-01-08',
+  );
+  const invoiceId = await offlinePhone.runtime.runAction(
+    validateAsPlanned,
+    evening.visit.id,
+  );
+  await offlinePhone.runtime.runAction(queueInvoice, invoiceId);
+  await waitForStatus(app, await queueClaim(app), 'sent');
+
+  offlinePhone.device.setState({ isOnline: true });
+  await waitForStatus(offlinePhone, invoiceId, 'draft');
+  await offlinePhone.runtime.runAction(queueAllDrafts);
+  await waitForStatus(offlinePhone, invoiceId, 'sent');
+
+  const billedKeys = backend.gateway
+    .listSubmissions(nurse.id)
+    .map(({ lines }) => lines.map(line => line.letterKey));
+  expect(billedKeys).toEqual([['BSA', 'AMX'], ['AMX']]);
 });
 
 test('Send all leaves a draft that has a blocking error', async () => {

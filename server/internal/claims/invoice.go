@@ -85,10 +85,3 @@ func isSameLine(first, second api.InvoiceLine) bool {
 func (claim *invoice) listBilledLines() []api.InvoiceLine {
 	return slices.DeleteFunc(slices.Clone(claim.Lines), func(line api.InvoiceLine) bool { return line.AmountCents == 0 })
 }
-
-// listBilledVisitIDs follows the lines: a draft loses those of a visit that another phone billed first.
-func (claim *invoice) listBilledVisitIDs() uuid.UUIDs {
-	return slices.DeleteFunc(slices.Clone(claim.VisitIDs), func(visitID uuid.UUID) bool {
-		return !slices.ContainsFunc(claim.Lines, func(line api.InvoiceLine) bool { return line.VisitID == visitID })
-	})
-}

@@ -130,3 +130,27 @@ func TestAPhoneWritesOnlyPatientPayments(t *testing.T) {
 		assert.Equal(t, testCase.expectedCode, actualCode, name)
 	}
 }
+
+func buildDailyFeeAmounts(performedAt string) records.Fields {
+	visitID := uuid.New()
+	line := buildLine(visitID, 1000).With(records.Fields{"reason": "daily_fee", "performedAt": performedAt})
+	return buildAmounts(visitID, 1000).With(records.Fields{"lines": []any{line}})
+}
+
+func TestAPatientHasOneDailyFeePerDate(t *testing.T) {
+	f := startFixture(t, nil)
+	f.queueInvoice(buildDailyFeeAmounts("2027-01-08T07:00"))
+
+	assert.Equal(t, "visit_already_billed", f.pushRecord("invoice", buildInvoice(buildDailyFeeAmounts("2027-01-08T19:00"))))
+	assert.Empty(t, f.pushRecord("invoice", buildInvoice(buildDailyFeeAmounts("2027-01-09T07:00"))))
+}
+
+func TestACorrectionThatDropsTheDailyFeeFreesIt(t *testing.T) {
+	f := startFixture(t, nil)
+	invoice := f.queueInvoice(buildDailyFeeAmounts("2027-01-08T07:00"))
+	f.gateway.emitEvents(t, f.buildRejection(invoice, "fund"))
+
+	f.queueNextRevision(f.reloadInvoice(invoice), buildAmounts(invoice.IDs("visitIds")[0], 1000))
+
+	assert.Empty(t, f.pushRecord("invoice", buildInvoice(buildDailyFeeAmounts("2027-01-08T19:00"))))
+}

@@ -3,7 +3,6 @@ package claims
 import (
 	"encoding/json"
 	"fmt"
-	"strings"
 
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/gateway"
@@ -63,11 +62,11 @@ func encodeSubmission(tx *records.Transaction, claim invoice) (*string, error) {
 }
 
 // registerStatement takes one round trip per claim. It writes nothing and returns no row if another
-// invoice bills one of the visits. The nurse's version lock makes max(number) + 1 safe.
+// invoice bills one of the items. The nurse's version lock makes max(number) + 1 safe.
 const registerStatement = `
 WITH conflicts AS (
-	SELECT FROM billed_visits
-	WHERE nurse_id = @nurseID AND visit_id = ANY (CAST(@visitIDs AS uuid[])) AND invoice_id <> @invoiceID
+	SELECT FROM billed_items
+	WHERE nurse_id = @nurseID AND item_id = ANY (CAST(@itemIDs AS uuid[])) AND invoice_id <> @invoiceID
 ), existing AS (
 	SELECT number FROM invoice_numbers WHERE nurse_id = @nurseID AND invoice_id = @invoiceID
 ), assigned AS (
@@ -79,9 +78,9 @@ WITH conflicts AS (
 	SELECT number, false AS is_new FROM existing WHERE NOT EXISTS (TABLE conflicts)
 	UNION ALL
 	SELECT number, true FROM assigned
-), visits AS (
-	INSERT INTO billed_visits (nurse_id, visit_id, invoice_id)
-	SELECT @nurseID, unnest(CAST(@visitIDs AS uuid[])), @invoiceID FROM numbered
+), items AS (
+	INSERT INTO billed_items (nurse_id, item_id, invoice_id)
+	SELECT @nurseID, unnest(CAST(@itemIDs AS uuid[])), @invoiceID FROM numbered
 	ON CONFLICT DO NOTHING
 ), submission AS (
 	INSERT INTO submissions (nurse_id, number, revision, content, due_at)
@@ -91,7 +90,7 @@ WITH conflicts AS (
 )
 TABLE numbered`
 
-// registerInvoice gives claim its number, reserves its visits, stores its submission, and sets its server-owned fields in change.
+// registerInvoice gives claim its number, reserves its visits and daily fees, stores its submission, and sets its server-owned fields in change.
 func (service *Service) registerInvoice(tx *records.Transaction, change *records.Change, claim invoice) error {
 	content, err := encodeSubmission(tx, claim)
 	if err != nil {
@@ -104,7 +103,7 @@ func (service *Service) registerInvoice(tx *records.Transaction, change *records
 	result := tx.DB().Raw(registerStatement, map[string]any{
 		"nurseID":    tx.NurseID,
 		"invoiceID":  claim.ID,
-		"visitIDs":   "{" + strings.Join(claim.listBilledVisitIDs().Strings(), ",") + "}",
+		"itemIDs":    claim.formatBilledItemIDs(),
 		"revision":   claim.Revision,
 		"content":    content,
 		"hasContent": content != nil,
@@ -114,7 +113,10 @@ func (service *Service) registerInvoice(tx *records.Transaction, change *records
 		return fmt.Errorf("number invoice %s: %w", claim.ID, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return records.Refuse("visit_already_billed", "visitIds", fmt.Sprintf("another invoice bills a visit of invoice %s", claim.ID))
+		return records.Refuse("visit_already_billed", "visitIds", fmt.Sprintf("another invoice bills a visit or a daily fee of invoice %s", claim.ID))
+	}
+	if err := releaseDroppedItems(tx, claim); err != nil {
+		return err
 	}
 
 	if !numbering.IsNew && change.Stored["number"] == nil {

@@ -15,7 +15,7 @@ import (
 // restoreEmptyBackup loses every claim, as a backup older than them would. It returns the phone's cursor from before.
 func (f fixture) restoreEmptyBackup() string {
 	cursor := f.pullRecords().Cursor
-	for _, table := range []string{"invoices", "payments", "remittances", "invoice_numbers", "billed_visits", "submissions"} {
+	for _, table := range []string{"invoices", "payments", "remittances", "invoice_numbers", "billed_items", "submissions"} {
 		require.NoError(f.t, f.server.App.Database.Exec("DELETE FROM "+table).Error)
 	}
 	require.NoError(f.t, f.server.App.Database.Exec("UPDATE gateway_cursor SET value = ''").Error)
