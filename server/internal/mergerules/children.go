@@ -15,18 +15,27 @@ func checkParentPatient(tx *records.Transaction, change *records.Change) error {
 	if patientID == uuid.Nil || patientID == change.Stored.ID("patientId") {
 		return nil
 	}
+	isAccepted, err := isAcceptedByPatient(tx, change, patientID)
+	if err == nil && !isAccepted && change.Stored == nil {
+		// With a tombstone, the phone's later edits of the record are dropped instead of refused.
+		err = tx.Delete(change.Entity, change.RecordID)
+	}
+	return discardUnless(isAccepted, err)
+}
+
+func isAcceptedByPatient(tx *records.Transaction, change *records.Change, patientID uuid.UUID) (bool, error) {
 	patient, exists, err := tx.Find(api.EntityNamePatient, patientID)
 	if err != nil || exists {
-		return discardIf(isHidden(patient) && isUpcomingCare(change), err)
+		return !isHidden(patient) || !isUpcomingCare(change), err
 	}
 	isDeleted, err := tx.IsDeleted(api.EntityNamePatient, patientID)
 	if err != nil {
-		return err
+		return false, err
 	}
 	if !isDeleted {
-		return records.Refuse("parent_missing", "patientId", fmt.Sprintf("patient %s does not exist", patientID))
+		return false, records.Refuse("parent_missing", "patientId", fmt.Sprintf("patient %s does not exist", patientID))
 	}
-	return discardUnless(isKeptWithoutPatient(tx, change, patientID))
+	return isKeptWithoutPatient(tx, change, patientID)
 }
 
 func isUpcomingCare(change *records.Change) bool {

@@ -88,3 +88,13 @@ func TestValidationUndoneForADeletedPatientLeavesNoRecord(t *testing.T) {
 
 	assert.Empty(t, fixture.Records)
 }
+
+func TestEditOfARecordCreatedForADeletedPatientNeedsNoAttention(t *testing.T) {
+	fixture := startPractice(t)
+	fixture.Synchronize(t, fixture.patient.Delete())
+	late := testphone.BuildRecord(t, api.EntityNamePrescription, records.Fields{"patientId": fixture.patient.ID})
+
+	response := fixture.Exchange(t, late.Create(), late.Update(records.Fields{"durationDays": 2}))
+
+	assert.Empty(t, response.Refusals)
+}
