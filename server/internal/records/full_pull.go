@@ -30,7 +30,7 @@ func (store *Store) continueFullPull(database *gorm.DB, nurseID uuid.UUID, progr
 	if progress.Phase == phaseComplete {
 		return nil, nil
 	}
-	result, err := queryPage(database, store.selectPhaseRows(progress.Phase), "DESC", Arguments{
+	result, err := queryBacklogPage(database, store.selectPhaseRows(progress.Phase), "DESC", Arguments{
 		"nurse":   nurseID,
 		"version": progress.NextVersion,
 		"today":   time.Unix(int64(progress.TodayUnix), 0).UTC().Format(time.DateOnly),
@@ -51,11 +51,16 @@ func (store *Store) continueFullPull(database *gorm.DB, nurseID uuid.UUID, progr
 func (store *Store) selectPhaseRows(phase fullPullPhase) []string {
 	const condition = "version <= @version"
 	var selections []string
-	membership := "IS TRUE"
+	membership, excludedWorkingSet := "IS TRUE", "false"
 	if phase == phaseHistory {
-		selections, membership = []string{selectTombstones(condition)}, "IS NOT TRUE"
+		membership, excludedWorkingSet = "IS NOT TRUE", "true"
+		selections = append(selections, selectTombstones(condition))
 	}
 	for _, described := range store.entities {
+		// A selection that is always empty has no order, which would prevent a merge of the index scans.
+		if described.workingSet == excludedWorkingSet {
+			continue
+		}
 		selections = append(selections, described.selectRows(fmt.Sprintf("%s AND (%s) %s", condition, described.workingSet, membership)))
 	}
 	return selections

@@ -42,6 +42,20 @@ func queryPage(database *gorm.DB, selections []string, direction string, argumen
 	return result, err
 }
 
+// queryBacklogPage is queryPage for a backlog of many pages. PostgreSQL underestimates the rows of a
+// large practice, and would sort the whole backlog for each page instead of following the indexes.
+func queryBacklogPage(database *gorm.DB, selections []string, direction string, arguments Arguments) (result page, err error) {
+	err = database.Transaction(func(tx *gorm.DB) error {
+		// A sort that cannot be avoided then gets a cost that would trigger JIT compilation.
+		if err := tx.Exec("SELECT set_config('enable_sort', 'off', true), set_config('jit', 'off', true)").Error; err != nil {
+			return fmt.Errorf("disable sorting: %w", err)
+		}
+		result, err = queryPage(tx, selections, direction, arguments)
+		return err
+	})
+	return result, err
+}
+
 // pullChanges reads a page of the rows of entities after position, and advances position.
 func pullChanges(database *gorm.DB, nurseID uuid.UUID, entities []*entity, position *cursor, latestVersion int64) (page, error) {
 	if position.Version == latestVersion {
@@ -52,7 +66,11 @@ func pullChanges(database *gorm.DB, nurseID uuid.UUID, entities []*entity, posit
 	for _, described := range entities {
 		selections = append(selections, described.selectRows(condition))
 	}
-	changes, err := queryPage(database, selections, "ASC", Arguments{"nurse": nurseID, "version": position.Version, "latest": latestVersion})
+	query := queryPage
+	if latestVersion-position.Version > maxPageRows {
+		query = queryBacklogPage
+	}
+	changes, err := query(database, selections, "ASC", Arguments{"nurse": nurseID, "version": position.Version, "latest": latestVersion})
 	position.Version = latestVersion
 	if changes.isFull {
 		position.Version = changes.getLastVersion()
