@@ -37,9 +37,16 @@ export async function insertRows(
   for (let start = 0; start < rows.length; start += groupSize) {
     const group = rows.slice(start, start + groupSize);
     const clauses = `(${names}) values ${group.map(() => placeholders).join()} ${conflictClause}`;
-    const statement = sql`insert into ${sql.table(table)} ${sql.raw(clauses)}`.compile(transaction);
+    const statement =
+      sql`insert into ${sql.table(table)} ${sql.raw(clauses)}`.compile(
+        transaction,
+      );
     const parameters: unknown[] = [];
-    group.forEach(row => row.forEach(value => parameters.push(encodeValue(value))));
-    await transaction.executeQuery(CompiledQuery.raw(statement.sql, parameters));
+    group.forEach(row =>
+      row.forEach(value => parameters.push(encodeValue(value))),
+    );
+    await transaction.executeQuery(
+      CompiledQuery.raw(statement.sql, parameters),
+    );
   }
 }
