@@ -19,6 +19,7 @@ export function buildVisit(
     travel: null,
     isUrgent: false,
     isPinned: false,
+    tourMove: null,
     note: null,
     skipReason: null,
     validatedAt: null,

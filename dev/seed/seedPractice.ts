@@ -7,6 +7,7 @@ import type { Backend } from '../stack/startBackend';
 import { seedClaims } from './seedClaims';
 import { seedContent } from './seedContent';
 import { seedPatients } from './seedPatients';
+import { seedServices } from './seedServices';
 import { TEST_LOGIN } from './testLogin';
 
 /** Creates the test login and her practice, through the app's own actions and the public API. */
@@ -19,8 +20,9 @@ export async function seedPractice(
   const nurse = await signUpNurse(backend.url, TEST_LOGIN);
   const app = await startHeadlessApp(nurse, { now });
   try {
-    await seedPatients(app.runtime, today);
+    const [patient] = await seedPatients(app.runtime, today);
     await seedClaims(app, backend.gateway, today);
+    await seedServices(app.runtime, patient!.id, today);
   } finally {
     await app.runtime.close();
   }

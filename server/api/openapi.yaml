@@ -1771,6 +1771,7 @@ components:
         - travel
         - isUrgent
         - isPinned
+        - tourMove
         - note
         - skipReason
         - validatedAt
@@ -1825,6 +1826,10 @@ components:
         isPinned:
           type: boolean
           description: The tour optimizer keeps a pinned visit at its time.
+        tourMove:
+          allOf:
+            - $ref: '#/components/schemas/TourMove'
+          nullable: true
         note:
           type: string
           maxLength: 2000
@@ -1841,6 +1846,20 @@ components:
           type: string
           format: uuid
           nullable: true
+    TourMove:
+      description: A move by the tour optimizer. It can be undone for as long as plannedAt equals toAt.
+      type: object
+      additionalProperties: false
+      required:
+        - fromAt
+        - toAt
+      properties:
+        fromAt:
+          type: string
+          format: local-date-time
+        toAt:
+          type: string
+          format: local-date-time
     VisitStatus:
       type: string
       enum:
@@ -3087,6 +3106,7 @@ components:
         - service
         - active
         - since
+        - careTimings
       properties:
         id:
           type: string
@@ -3098,6 +3118,47 @@ components:
         since:
           type: string
           format: date
+        careTimings:
+          description: The tour optimizer's timings that the nurse changed. Empty for the other services.
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/CareTiming'
+    CareTiming:
+      description: How far a kind of care may move from its planned time, and how long it takes.
+      type: object
+      additionalProperties: false
+      required:
+        - kind
+        - earlyMinutes
+        - lateMinutes
+        - durationMinutes
+      properties:
+        kind:
+          $ref: '#/components/schemas/CareKind'
+        earlyMinutes:
+          type: integer
+          minimum: 0
+          maximum: 360
+        lateMinutes:
+          type: integer
+          minimum: 0
+          maximum: 360
+        durationMinutes:
+          type: integer
+          minimum: 1
+          maximum: 240
+    CareKind:
+      type: string
+      enum:
+        - insulin
+        - blood_draw
+        - infusion
+        - medication
+        - dependency
+        - dressing
+        - complex_dressing
+        - other
     Expense:
       type: object
       additionalProperties: false
@@ -3153,6 +3214,7 @@ components:
           type: string
           minLength: 1
           maxLength: 500
+          nullable: true
         consentedAt:
           type: string
           format: date-time

@@ -14,6 +14,7 @@ CREATE TABLE visits (
     travel jsonb,
     is_urgent boolean NOT NULL,
     is_pinned boolean NOT NULL,
+    tour_move jsonb,
     note text,
     skip_reason text,
     validated_at timestamptz,

@@ -5,6 +5,7 @@ CREATE TABLE service_activations (
     service text NOT NULL,
     active boolean NOT NULL,
     since date NOT NULL,
+    care_timings jsonb NOT NULL,
     version bigint NOT NULL,
     PRIMARY KEY (nurse_id, id)
 );
@@ -28,7 +29,7 @@ CREATE TABLE teleconsultations (
     patient_id uuid NOT NULL,
     visit_id uuid NOT NULL,
     doctor_name text NOT NULL,
-    video_url text NOT NULL,
+    video_url text,
     consented_at timestamptz,
     outcome text,
     version bigint NOT NULL,

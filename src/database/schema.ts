@@ -2,6 +2,7 @@ import type { Kysely, Transaction } from 'kysely';
 import type { ChangedRecords, EntityName } from '../api/schema';
 import type { entities } from './entities';
 import type { AccountTables } from './localTables/account';
+import type { AccountingTables } from './localTables/accounting';
 import type { ClaimTables } from './localTables/claims';
 import type { PhotoTables } from './localTables/photos';
 import type { SupportTables } from './localTables/support';
@@ -40,6 +41,7 @@ export interface Tables
     PhotoTables,
     TariffTables,
     ClaimTables,
+    AccountingTables,
     SupportTables {}
 
 /** Runs queries. A WriteTransaction is also a Reader. */

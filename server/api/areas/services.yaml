@@ -3,12 +3,28 @@ components:
     ServiceActivation:
       type: object
       additionalProperties: false
-      required: [id, service, active, since]
+      required: [id, service, active, since, careTimings]
       properties:
         id: { type: string, format: uuid }
         service: { $ref: '#/components/schemas/OptionalService' }
         active: { type: boolean }
         since: { type: string, format: date }
+        careTimings:
+          description: The tour optimizer's timings that the nurse changed. Empty for the other services.
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/CareTiming' }
+    CareTiming:
+      description: How far a kind of care may move from its planned time, and how long it takes.
+      type: object
+      additionalProperties: false
+      required: [kind, earlyMinutes, lateMinutes, durationMinutes]
+      properties:
+        kind: { $ref: '#/components/schemas/CareKind' }
+        earlyMinutes: { type: integer, minimum: 0, maximum: 360 }
+        lateMinutes: { type: integer, minimum: 0, maximum: 360 }
+        durationMinutes: { type: integer, minimum: 1, maximum: 240 }
+    CareKind: { type: string, enum: [insulin, blood_draw, infusion, medication, dependency, dressing, complex_dressing, other] }
     Expense:
       type: object
       additionalProperties: false
@@ -28,7 +44,7 @@ components:
         patientId: { type: string, format: uuid }
         visitId: { type: string, format: uuid }
         doctorName: { type: string, minLength: 1, maxLength: 200 }
-        videoUrl: { type: string, minLength: 1, maxLength: 500 }
+        videoUrl: { type: string, minLength: 1, maxLength: 500, nullable: true }
         consentedAt: { type: string, format: date-time, nullable: true }
         outcome: { type: string, maxLength: 2000, nullable: true }
     OptionalService: { type: string, enum: [teleconsultation, accounting, tour_optimizer] }

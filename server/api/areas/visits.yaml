@@ -18,6 +18,7 @@ components:
           travel,
           isUrgent,
           isPinned,
+          tourMove,
           note,
           skipReason,
           validatedAt,
@@ -43,10 +44,19 @@ components:
         travel: { allOf: [{ $ref: '#/components/schemas/Travel' }], nullable: true }
         isUrgent: { type: boolean }
         isPinned: { type: boolean, description: 'The tour optimizer keeps a pinned visit at its time.' }
+        tourMove: { allOf: [{ $ref: '#/components/schemas/TourMove' }], nullable: true }
         note: { type: string, maxLength: 2000, nullable: true }
         skipReason: { allOf: [{ $ref: '#/components/schemas/SkipReason' }], nullable: true }
         validatedAt: { type: string, format: date-time, nullable: true }
         invoiceId: { type: string, format: uuid, nullable: true }
+    TourMove:
+      description: A move by the tour optimizer. It can be undone for as long as plannedAt equals toAt.
+      type: object
+      additionalProperties: false
+      required: [fromAt, toAt]
+      properties:
+        fromAt: { type: string, format: local-date-time }
+        toAt: { type: string, format: local-date-time }
     VisitStatus: { type: string, enum: [planned, done, validated, skipped] }
     SkipReason: { type: string, enum: [patient_absent, hospitalized, refused, day_off, other] }
     VisitAct:

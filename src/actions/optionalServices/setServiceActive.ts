@@ -1,8 +1,8 @@
 import type { OptionalService } from '../../api/schema';
 import { findRecord } from '../../database/readRecords';
+import { deriveActivationId } from '../../database/repositories/serviceActivations';
 import { insertRecord, updateRecord } from '../../database/writeRecords';
 import { toLocalDate } from '../../domain/dates';
-import { deriveId } from '../../domain/identifiers/recordIds';
 import type { ActionContext } from '../Action';
 
 export async function setServiceActive(
@@ -10,7 +10,7 @@ export async function setServiceActive(
   service: OptionalService,
   active: boolean,
 ): Promise<void> {
-  const id = deriveId('serviceActivation', service);
+  const id = deriveActivationId(service);
   const since = toLocalDate(now);
   const stored = await findRecord(transaction, 'serviceActivation', id);
   if (stored === null) {
@@ -20,6 +20,7 @@ export async function setServiceActive(
       service,
       active: false,
       since,
+      careTimings: [],
     });
   }
   if (stored?.active !== active) {

@@ -1,3 +1,4 @@
+import type { CareLocation } from '../../api/schema';
 import { listPrescriptions } from '../../database/repositories/prescriptions';
 import { insertRecord } from '../../database/writeRecords';
 import { getDatePart } from '../../domain/dates';
@@ -11,19 +12,25 @@ export interface NewVisit {
   patientId: string;
   plannedAt: LocalDateTime;
   actCodes: string[];
+  careLocation?: CareLocation;
 }
 
 /** Adds a visit that no prescription generated, and returns its id. */
 export async function addVisit(
   context: ActionContext,
-  { patientId, plannedAt, actCodes }: NewVisit,
+  { patientId, plannedAt, actCodes, careLocation = 'home' }: NewVisit,
 ): Promise<string> {
   const prescriptions = await listPrescriptions(context.transaction, patientId);
   const date = getDatePart(plannedAt);
   const plannedActs = actCodes.map(actCode =>
     createVisitAct(actCode, prescriptions, date),
   );
-  const visit = createPlannedVisit({ patientId, plannedAt, plannedActs });
+  const visit = createPlannedVisit({
+    patientId,
+    plannedAt,
+    plannedActs,
+    careLocation,
+  });
   await insertRecord(context.transaction, 'visit', visit);
   await rescoreDrafts(context, { date });
   return visit.id;

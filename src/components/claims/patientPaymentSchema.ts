@@ -2,9 +2,7 @@ import { z } from 'zod';
 import type { PatientPaymentFields } from '../../actions/claims/patientPayments';
 import type { LocalDate } from '../../domain/dates';
 import { withMessage } from '../../localization/describeIssue';
-import { defineDecimal } from '../../utils/fieldSchemas';
-
-const MAX_EUROS = 1_000_000;
+import { defineEuroAmount } from '../../utils/defineEuroAmount';
 
 export const PAYMENT_METHODS = ['cash', 'cheque', 'transfer'] as const;
 
@@ -18,16 +16,10 @@ export function definePatientPaymentSchema(
   today: LocalDate,
 ): z.ZodType<PatientPaymentFields, PatientPaymentInput> {
   return z.object({
-    amountCents: defineDecimal(0.01, MAX_EUROS)
-      .refine(
-        euros => Number(euros.toFixed(2)) === euros,
-        withMessage('claims:errors.fractionOfCent'),
-      )
-      .transform(euros => Math.round(euros * 100))
-      .refine(
-        cents => cents <= dueCents,
-        withMessage('claims:errors.paymentAboveDue'),
-      ),
+    amountCents: defineEuroAmount().refine(
+      cents => cents <= dueCents,
+      withMessage('claims:errors.paymentAboveDue'),
+    ),
     method: z.enum(PAYMENT_METHODS),
     paidOn: z
       .string()

@@ -18,6 +18,7 @@ import type { ReminderEntry } from '../../database/repositories/reminders';
 import {
   getEndingLastCareOn,
   getLateVisitPlannedAt,
+  getTeleconsultationPlannedAt,
 } from '../../domain/reminders/automaticReminders';
 import { useEntryAction } from '../../hooks/useEntryAction';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -56,6 +57,10 @@ function useReminderTitle(reminder: Reminder): string {
       });
     case 'invoice_rejected':
       return t('kinds.invoice_rejected');
+    case 'teleconsultation':
+      return t('kinds.teleconsultation', {
+        time: formatTime(getTeleconsultationPlannedAt(reminder)),
+      });
     default:
       return reminder.text;
   }

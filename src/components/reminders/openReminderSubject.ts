@@ -6,8 +6,8 @@ export function openReminderSubject(
   kind: string | undefined,
   subjectId: string | null,
 ): void {
-  if (kind === 'teleconsultation') {
-    navigation.navigate('Teleconsultations');
+  if (kind === 'teleconsultation' && subjectId !== null) {
+    navigation.navigate('Teleconsultation', { teleconsultationId: subjectId });
   } else if (kind === 'late_visit' && subjectId !== null) {
     navigation.navigate('Visit', { visitId: subjectId });
   } else if (kind === 'prescription_ending' && subjectId !== null) {

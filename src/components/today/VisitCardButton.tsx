@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { tickAllActs } from '../../actions/visits/performedActs';
 import { validateAsPlanned } from '../../actions/visits/validateAsPlanned';
 import type { RoundEntry } from '../../database/repositories/round';
+import { findActiveTeleconsultation } from '../../database/repositories/teleconsultations';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 import type { RootNavigation } from '../../navigation/types';
@@ -16,14 +17,14 @@ interface VisitCardButtonProps {
   isNext: boolean;
 }
 
-/** Validates a routine visit. A treatment must be ticked as given, so its visit opens instead. */
+/** Validates a routine visit. A treatment to tick or a consent to record opens its screen instead. */
 export function VisitCardButton({
   entry: { visit, dueTreatments },
   isNext,
 }: VisitCardButtonProps): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation<RootNavigation>();
-  const { runAction } = useRuntime();
+  const { database, runAction } = useRuntime();
   const isInProgress = visit.status === 'done';
 
   const openVisit = (): void =>
@@ -33,7 +34,15 @@ export function VisitCardButton({
     if (!navigation.isFocused()) {
       return;
     }
-    if (dueTreatments.length > 0) {
+    const teleconsultation = await findActiveTeleconsultation(
+      database.reader,
+      visit.id,
+    );
+    if (teleconsultation?.consentedAt === null) {
+      navigation.navigate('Teleconsultation', {
+        teleconsultationId: teleconsultation.id,
+      });
+    } else if (dueTreatments.length > 0) {
       await runAction(tickAllActs, visit.id);
       openVisit();
     } else {

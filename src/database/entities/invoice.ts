@@ -1,4 +1,5 @@
 import type { Invoice } from '../../api/schema';
+import { sumBilledDistance } from '../../domain/accounting/sumBilledDistance';
 import {
   computeInsurerBalances,
   sumDueCents,
@@ -7,7 +8,7 @@ import type { EntityDefinition } from '../EntityDefinition';
 
 export const invoiceEntity: EntityDefinition<
   Invoice,
-  { insurerDueCents: number }
+  { insurerDueCents: number; distanceMetres: number; distanceCents: number }
 > = {
   columns: {
     id: 'text',
@@ -38,5 +39,6 @@ export const invoiceEntity: EntityDefinition<
   },
   deriveColumns: invoice => ({
     insurerDueCents: sumDueCents(computeInsurerBalances(invoice)),
+    ...sumBilledDistance(invoice.lines),
   }),
 };

@@ -7,5 +7,6 @@ export const serviceActivationEntity: EntityDefinition<ServiceActivation> = {
     service: 'text',
     active: 'boolean',
     since: 'text',
+    careTimings: 'json',
   },
 };

@@ -16,6 +16,7 @@ export const visitEntity: EntityDefinition<Visit> = {
     travel: 'json',
     isUrgent: 'boolean',
     isPinned: 'boolean',
+    tourMove: 'json',
     note: 'text',
     skipReason: 'text',
     validatedAt: 'text',

@@ -10,12 +10,14 @@ import {
   createEndingReminder,
   createLateVisitReminder,
   createRejectionReminder,
+  createTeleconsultationReminder,
   needsRenewal,
 } from '../../domain/reminders/automaticReminders';
 import { getEndOn } from '../../domain/scheduling/carePeriod';
 import { LATE_AFTER_MINUTES } from '../../domain/visits/visitState';
 import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
+import { listUpcomingTeleconsultations } from './teleconsultations';
 
 /** Both dates are inclusive. */
 export interface ReminderPeriod {
@@ -98,7 +100,13 @@ export async function listAutomaticReminders(
   reader: Reader,
   period: ReminderPeriod,
 ): Promise<Reminder[]> {
+  const teleconsultations = await listUpcomingTeleconsultations(
+    reader,
+    period.today,
+    period.lastDate,
+  );
   const careReminders = [
+    ...teleconsultations.map(createTeleconsultationReminder),
     ...(await listLateVisitReminders(reader, period)),
     ...(await listEndingReminders(reader, period)),
   ];

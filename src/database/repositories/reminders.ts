@@ -14,6 +14,7 @@ import { listRecordsByIds } from '../readRecords';
 import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
 import { listAutomaticReminders } from './automaticReminders';
+import { listActiveServices } from './serviceActivations';
 
 export interface ReminderEntry {
   id: string;
@@ -93,10 +94,14 @@ export async function listReminders(
     );
     return addPatientNames(reader, listed.slice(0, limit));
   }
+  const services = await listActiveServices(reader);
   const rows = await reader
     .selectFrom('reminder')
     .selectAll()
     .where('done', '=', 1)
+    .$if(!services.includes('teleconsultation'), query =>
+      query.where('kind', '!=', 'teleconsultation'),
+    )
     .orderBy('dueAt', 'desc')
     .limit(limit)
     .execute();

@@ -1,5 +1,10 @@
 import type { OptionalService } from '../../api/schema';
+import { deriveId } from '../../domain/identifiers/recordIds';
 import type { Reader } from '../schema';
+
+export function deriveActivationId(service: OptionalService): string {
+  return deriveId('serviceActivation', service);
+}
 
 export async function listActiveServices(
   reader: Reader,

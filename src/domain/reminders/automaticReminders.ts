@@ -18,6 +18,8 @@ import { ENDING_SOON_DAYS } from '../prescriptions/prescriptionState';
 import { getEndOn, getLastCareOn } from '../scheduling/carePeriod';
 import { getLateTime, LATE_AFTER_MINUTES } from '../visits/visitState';
 
+const TELECONSULTATION_LEAD_MINUTES = 30;
+
 // Automatic reminders are computed from their subject, so they clear when it is resolved.
 // One is stored only when the nurse dismisses it. Its id includes dueAt, so that a moved
 // visit, an extended prescription or a second rejection raises a new one.
@@ -46,6 +48,24 @@ export function createLateVisitReminder(
 
 export function getLateVisitPlannedAt({ dueAt }: Reminder): LocalDateTime {
   return addLocalMinutes(dueAt, -LATE_AFTER_MINUTES);
+}
+
+export function createTeleconsultationReminder(teleconsultation: {
+  id: string;
+  patientId: string;
+  plannedAt: LocalDateTime;
+}): Reminder {
+  return createAutomaticReminder(
+    'teleconsultation',
+    teleconsultation,
+    addLocalMinutes(teleconsultation.plannedAt, -TELECONSULTATION_LEAD_MINUTES),
+  );
+}
+
+export function getTeleconsultationPlannedAt({
+  dueAt,
+}: Reminder): LocalDateTime {
+  return addLocalMinutes(dueAt, TELECONSULTATION_LEAD_MINUTES);
 }
 
 export function createEndingReminder(prescription: Prescription): Reminder {

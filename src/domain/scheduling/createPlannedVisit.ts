@@ -31,6 +31,7 @@ export function createPlannedVisit(fields: PlannedVisitFields): Visit {
     travel: null,
     isUrgent: false,
     isPinned: false,
+    tourMove: null,
     note: null,
     skipReason: null,
     validatedAt: null,

@@ -27,7 +27,7 @@ export function findNearestVisit<Slot extends VisitSlot>(
   )[0];
 }
 
-function listCurrentTreatments(
+export function listCurrentTreatments(
   prescription: Prescription,
   date: LocalDate,
 ): Treatment[] {

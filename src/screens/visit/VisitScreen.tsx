@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FallbackScreen } from '../../components/FallbackScreen';
+import { VisitServices } from '../../components/optionalServices/VisitServices';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { PatientNotices } from '../../components/visits/PatientNotices';
@@ -26,9 +27,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
   const entry = query.data;
 
   if (entry === undefined) {
-    return (
-      <FallbackScreen title={t('title')} query={query} />
-    );
+    return <FallbackScreen title={t('title')} query={query} />;
   }
   const { visit, patient, isFrozen } = entry;
   const time = getVisitTime(visit);
@@ -47,6 +46,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
       footer={<VisitMainButton entry={entry} />}
     >
       <PatientNotices patient={patient} />
+      <VisitServices entry={entry} />
       {isSkipped && <SkippedVisitRecord visit={visit} />}
       {isFrozen && <BilledVisitRecord visit={visit} />}
       {!isReadOnly && (

@@ -27,7 +27,9 @@ export const claimsStatements: string[] = [
     events text not null,
     paidCents integer not null,
     paidOn text,
-    insurerDueCents integer not null
+    insurerDueCents integer not null,
+    distanceMetres integer not null,
+    distanceCents integer not null
   ) strict`,
   'create index invoice_status on invoice (status, careDate, number, createdAt)',
   'create index invoice_patientId on invoice (patientId, careDate)',

@@ -13,6 +13,7 @@ export const visitsStatements: string[] = [
     travel text,
     isUrgent integer not null,
     isPinned integer not null,
+    tourMove text,
     note text,
     skipReason text,
     validatedAt text,
