@@ -13,6 +13,13 @@ test('accepts a provisional number that starts with 8', () => {
   expect(validateSsn('885057512003639')).toBe('valid');
 });
 
+test.each([
+  ['a slash before the key', '2480369123045 / 49'],
+  ['the direction marks of pasted text', '\u202a248036912304549\u202c'],
+])('ignores %s', (_, text) => {
+  expect(validateSsn(text)).toBe('valid');
+});
+
 test('refuses a Corsican letter outside the department', () => {
   expect(validateSsn('12A036912304549')).toBe('invalid_format');
 });

@@ -30,6 +30,13 @@ const VOCABULARY_RULES: RewriteRule[] = [
   [/\bmilligrammes?\b/g, 'mg'],
   [/\b(millimoles?|mmoles?)\b/g, 'mmol'],
   [/\bbattements?\b/g, 'bpm'],
+  // The magnitude of a pressure already gives its unit.
+  [/ ([mc]m ?hg|([mc]m|(milli|centi)metres?) de mercure)\b/g, ''],
+  // The number agrees with its subject in "glycémie une vingt".
+  [
+    /\bune (?=\d|(virgule|zero|cinq|dix|quinze|vingt|quatre|trente|quarante|cinquante|soixante)\b)/g,
+    'un ',
+  ],
   // The article, as in "un pouls un peu rapide".
   [/\bun (?=PULSE|GLUCOSE|peu\b|petit\b|bon\b|rythme\b|taux\b)/g, ''],
 ];

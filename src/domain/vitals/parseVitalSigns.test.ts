@@ -26,6 +26,7 @@ test.each([
   ['tension 10 5', 100, 50],
   ['tension 13,8', 130, 80],
   ['tension 13-8', 130, 80],
+  ['tension 130 mmHg sur 80', 130, 80],
   ['T.A. : 14/9', 140, 90],
   ['la tension artérielle au bras gauche est de 15, 9', 150, 90],
   ['elle a 14 8 de tension', 140, 80],
@@ -54,6 +55,7 @@ test.each([
   ['température 37, deux pansements refaits', { temp: 37 }],
   ['T° 36.8 °C', { temp: 36.8 }],
   ['glycémie un vingt', { glucose: 1.2 }],
+  ['glycémie une vingt', { glucose: 1.2 }],
   ['glycémie un gramme zéro cinq', { glucose: 1.05 }],
   ['glycémie un virgule zéro huit', { glucose: 1.08 }],
   ['glycémie un gramme et demi', { glucose: 1.5 }],
@@ -81,6 +83,7 @@ test.each([
   ['tension 138', { bp_sys: 130, bp_dia: 80 }],
   ['tension 12080', { bp_sys: 120, bp_dia: 80 }],
   ['tension 12,5', { bp_sys: 120, bp_dia: 50 }],
+  ['tension 1 3 8', { bp_sys: 10, bp_dia: 30 }],
   ['tension cent vingt', { bp_sys: 120 }],
   ['glycémie un gramme cinq', { glucose: 1.5 }],
 ])('flags "%s" for confirmation', (text, expected) => {

@@ -1,6 +1,8 @@
 import { convertToStoredUnit, isPlausibleAmong } from './vitalSigns';
 import type { VitalReading } from './vitalSigns';
 
+const PRESSURE_TYPES = ['bp_sys', 'bp_dia'] as const;
+
 function buildPair(
   systolicText: string,
   diastolicText: string,
@@ -9,10 +11,14 @@ function buildPair(
     bp_sys: convertToStoredUnit('bp_sys', Number(systolicText)),
     bp_dia: convertToStoredUnit('bp_dia', Number(diastolicText)),
   };
-  return (['bp_sys', 'bp_dia'] as const).map(type => ({
+  // If one number was misheard, the other cannot be trusted.
+  const isPlausible = PRESSURE_TYPES.every(type =>
+    isPlausibleAmong(type, values),
+  );
+  return PRESSURE_TYPES.map(type => ({
     type,
     value: values[type],
-    isPlausible: isPlausibleAmong(type, values),
+    isPlausible,
   }));
 }
 
