@@ -6,7 +6,7 @@ import { rescoreDrafts } from '../billing/rescoreDrafts';
 import { queuePhotoUploads } from '../photos/queuePhotoUploads';
 import { replanVisits } from './replanVisits';
 
-/** Stores changes and replans the visits that are still planned. */
+/** Stores changes and replans the visits that are still open. */
 export async function updatePrescription(
   context: ActionContext,
   prescriptionId: string,

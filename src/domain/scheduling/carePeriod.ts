@@ -20,6 +20,13 @@ export function getLastCareOn(period: CarePeriod): LocalDate {
   return addLocalDays(getEndOn(period), -1);
 }
 
+export function isWithinCarePeriod(
+  period: CarePeriod,
+  date: LocalDate,
+): boolean {
+  return period.startOn <= date && date < getEndOn(period);
+}
+
 export function findSuspension(
   { suspensions }: Pick<Prescription, 'suspensions'>,
   date: LocalDate,
@@ -28,6 +35,16 @@ export function findSuspension(
     suspensions.find(
       ({ startOn, endOn }) => startOn <= date && date <= endOn,
     ) ?? null
+  );
+}
+
+export function isActiveOn(
+  prescription: Prescription,
+  date: LocalDate,
+): boolean {
+  return (
+    isWithinCarePeriod(prescription, date) &&
+    findSuspension(prescription, date) === null
   );
 }
 
@@ -46,11 +63,7 @@ export function listDueActs(
   prescription: Prescription,
   date: LocalDate,
 ): PrescribedAct[] {
-  const isInCare =
-    prescription.startOn <= date &&
-    date < getEndOn(prescription) &&
-    findSuspension(prescription, date) === null;
-  return isInCare
+  return isActiveOn(prescription, date)
     ? prescription.acts.filter(act => isActDue(act, prescription.startOn, date))
     : [];
 }

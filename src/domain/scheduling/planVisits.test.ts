@@ -135,6 +135,59 @@ describe('replanning', () => {
     },
   );
 
+  describe('after an act is prescribed at the time of a visit', () => {
+    const prescriptions = [
+      buildCare([{}]),
+      buildCare([{ actCode: 'blood_draw' }], { id: 'second' }),
+    ];
+    const listActs = visits =>
+      visits.map(({ slotAt, plannedActs }) =>
+        [slotAt.slice(11), ...plannedActs.map(act => act.actCode)].join(' '),
+      );
+
+    test('adds it to a visit in progress', () => {
+      expect(
+        listActs(applyPlan(prescriptions, [{ ...visit, status: 'done' }])),
+      ).toEqual(['09:00 sc_injection blood_draw']);
+    });
+
+    test.each([
+      ['validated', { ...visit, status: 'validated' }],
+      ['skipped', { ...visit, status: 'skipped' }],
+      ['moved to another day', movedVisit],
+    ])('plans it a minute later if that visit is %s', (_, closedVisit) => {
+      expect(listActs(applyPlan(prescriptions, [closedVisit]))).toEqual([
+        '09:00 sc_injection',
+        '09:01 blood_draw',
+      ]);
+    });
+
+    test('does not plan it again once its own visit is validated', () => {
+      const validate = planned => ({ ...planned, status: 'validated' });
+      const visits = applyPlan(prescriptions, [validate(visit)]).map(validate);
+
+      expect(computeChanges(prescriptions, visits)).toEqual(NO_CHANGES);
+    });
+
+    test('does not plan it if that visit performed it', () => {
+      const performedActs = [{ actCode: 'blood_draw', prescriptionId: null }];
+
+      expect(
+        computeChanges(prescriptions, [
+          { ...visit, status: 'validated', performedActs },
+        ]),
+      ).toEqual(NO_CHANGES);
+    });
+
+    test('does not plan it if it replaces the act of that visit', () => {
+      const corrected = buildCare([{ actCode: 'im_injection' }]);
+
+      expect(
+        computeChanges([corrected], [{ ...visit, status: 'validated' }]),
+      ).toEqual(NO_CHANGES);
+    });
+  });
+
   test('leaves a moved visit where the nurse put it', () => {
     expect(computeChanges([retimed], [movedVisit])).toEqual(NO_CHANGES);
   });
@@ -177,6 +230,7 @@ describe('replanning', () => {
     const visitEdits = fc.array(
       fc.constantFrom(
         {},
+        { status: 'done' },
         { status: 'validated' },
         { status: 'skipped' },
         { plannedAt: '2027-01-09T15:00' },

@@ -1,8 +1,9 @@
 import { dequal } from 'dequal';
 import type { Prescription, Visit } from '../../api/schema';
-import { getDatePart } from '../dates';
+import { addLocalMinutes, getDatePart } from '../dates';
 import type { LocalDate, LocalDateTime } from '../dates';
 import { groupBy } from '../groupBy';
+import { isVisitOpen } from '../visits/visitState';
 import { assignOccurrences } from './assignOccurrences';
 import type { SlotVisit } from './assignOccurrences';
 import { createPlannedVisit } from './createPlannedVisit';
@@ -61,6 +62,24 @@ function findLastValidatedDates({
   return lastDates;
 }
 
+function acceptsNewActs(visit: SlotVisit): boolean {
+  return (
+    isVisitOpen(visit) &&
+    getDatePart(visit.plannedAt) === getDatePart(visit.slotAt)
+  );
+}
+
+/** A slot has one visit. If that visit takes no more acts, a new act gets the next minute. */
+function findOpenSlot(
+  slotAt: LocalDateTime,
+  visits: SlotVisit[],
+): LocalDateTime {
+  const visit = visits.find(candidate => candidate.slotAt === slotAt);
+  return visit === undefined || acceptsNewActs(visit)
+    ? slotAt
+    : findOpenSlot(addLocalMinutes(slotAt, 1), visits);
+}
+
 /** Groups the prescribed occurrences by the slot of the visit that holds them. */
 function fillSlots(input: PlanInput): Map<LocalDateTime, Occurrence[]> {
   const getSlotDate = ({ slotAt }: { slotAt: LocalDateTime }): LocalDate =>
@@ -85,7 +104,8 @@ function fillSlots(input: PlanInput): Map<LocalDateTime, Occurrence[]> {
         date > (lastValidatedDates.get(occurrence.prescriptionId) ?? '') ||
         pendingIds.includes(occurrence.prescriptionId);
       if (visit || isDayOpen) {
-        planned.push({ ...occurrence, slotAt: (visit ?? occurrence).slotAt });
+        const slotAt = visit?.slotAt ?? findOpenSlot(occurrence.slotAt, visits);
+        planned.push({ ...occurrence, slotAt });
       }
     }
   }
@@ -94,7 +114,7 @@ function fillSlots(input: PlanInput): Map<LocalDateTime, Occurrence[]> {
 
 /**
  * Returns the changes that make a patient's visits match their prescriptions. Acts at one
- * time make one visit. Only visits that are still planned change.
+ * time make one visit. A validated or skipped visit never changes.
  */
 export function planVisits(input: PlanInput): PlanChanges {
   const slots = fillSlots(input);
@@ -114,16 +134,15 @@ export function planVisits(input: PlanInput): PlanChanges {
       ({ prescriptionId }) =>
         prescriptionId === null || !knownIds.has(prescriptionId),
     );
-    if (otherActs.length > 0) {
-      care.plannedActs.push(...otherActs);
+    care.plannedActs.push(...otherActs);
+    if (otherActs.length > 0 || status === 'done') {
       care.careLocation = careLocation;
     }
-    if (status !== 'planned') {
-      continue;
-    }
-    if (care.plannedActs.length === 0) {
+    const isPrescribed = care.plannedActs.length > 0;
+    const isChanged = !dequal(care, { plannedActs, careLocation });
+    if (!isPrescribed && status === 'planned') {
       changes.deletedVisitIds.push(id);
-    } else if (!dequal(care, { plannedActs, careLocation })) {
+    } else if (isPrescribed && isChanged && isVisitOpen(visit)) {
       changes.updatedVisits.push({ id, ...care });
     }
   }

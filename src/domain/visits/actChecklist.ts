@@ -1,7 +1,7 @@
 import type { Prescription, Visit, VisitAct } from '../../api/schema';
 import type { LocalDate } from '../dates';
 import { MAX_ACT_COUNT } from '../prescriptions/prescriptionFormSchema';
-import { getEndOn } from '../scheduling/carePeriod';
+import { isWithinCarePeriod } from '../scheduling/carePeriod';
 
 export interface ChecklistItem {
   act: VisitAct;
@@ -43,8 +43,7 @@ export function createVisitAct(
 ): VisitAct {
   const coveringPrescription = prescriptions.find(
     prescription =>
-      prescription.startOn <= date &&
-      date < getEndOn(prescription) &&
+      isWithinCarePeriod(prescription, date) &&
       prescription.acts.some(act => act.actCode === actCode),
   );
   return { actCode, prescriptionId: coveringPrescription?.id ?? null };
