@@ -32,9 +32,9 @@ export function PrescriptionActions({
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const { runAction } = useRuntime();
-  const { id, patientId, status } = prescription;
+  const { id, patientId, startOn, status } = prescription;
   const isDeletable =
-    useQuery(hasRecordedCare, { id, patientId }).data === false;
+    useQuery(hasRecordedCare, { id, patientId, startOn }).data === false;
   const [openSheet, setOpenSheet] = useState<
     'suspend' | 'end' | 'delete' | null
   >(null);

@@ -58,20 +58,32 @@ export async function listVisitHistory(
 /** Tells whether an act of prescription was performed, on fromDate or later if that is given. */
 export async function hasRecordedCare(
   reader: Reader,
-  { id, patientId }: Pick<Prescription, 'id' | 'patientId'>,
+  {
+    id,
+    patientId,
+    startOn,
+  }: Pick<Prescription, 'id' | 'patientId' | 'startOn'>,
   fromDate: LocalDate = '',
 ): Promise<boolean> {
+  const isPerformed = sql<boolean>`${id} in (select value ->> 'prescriptionId' from json_each(performedActs))`;
+  // Only the invoice names a prescription that was recorded after the visit.
+  const isBilled = sql<boolean>`exists (
+    select 1 from json_each(invoice.lines)
+    where value ->> 'visitId' = visit.id and value ->> 'prescriptionId' = ${id})`;
   const visit = await reader
     .selectFrom('visit')
-    .select('id')
-    .where('patientId', '=', patientId)
-    .where('status', '!=', 'skipped')
+    .leftJoin('invoice', join =>
+      join
+        .onRef('invoice.id', '=', 'visit.invoiceId')
+        .on('visit.performedAt', '>=', startOn),
+    )
+    .select('visit.id')
+    .where('visit.patientId', '=', patientId)
+    .where('visit.status', '!=', 'skipped')
     .where(builder =>
       builder(builder.fn.coalesce('performedAt', 'plannedAt'), '>=', fromDate),
     )
-    .where(
-      sql<boolean>`${id} in (select value ->> 'prescriptionId' from json_each(performedActs))`,
-    )
+    .where(builder => builder.or([isPerformed, isBilled]))
     .limit(1)
     .executeTakeFirst();
   return visit !== undefined;
