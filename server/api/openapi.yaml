@@ -2008,6 +2008,7 @@ components:
         - dependent_patient_visit
         - shared_dependent_trip
         - allowance_limit_reached
+        - site_trip_limit_reached
         - shared_trip
         - travel_not_billable
         - kilometres
@@ -2281,6 +2282,7 @@ components:
         - mountainDeductibleKm
         - dailyBands
         - maxIfiPerDay
+        - maxSiteTripsPerDay
         - sharedIfiCoefficient
         - sharedTripGapMinutes
       properties:
@@ -2303,6 +2305,11 @@ components:
           type: integer
           minimum: 1
           maximum: 24
+        maxSiteTripsPerDay:
+          type: integer
+          minimum: 1
+          maximum: 24
+          description: The trips of one nurse to teleconsultation sites.
         sharedIfiCoefficient:
           type: number
           format: double
@@ -2312,7 +2319,7 @@ components:
           type: integer
           minimum: 0
           maximum: 1440
-          description: The longest gap between two visits of one trip to a household.
+          description: The longest gap between two visits of one trip.
     KilometreBand:
       type: object
       additionalProperties: false

@@ -64,6 +64,7 @@ components:
         - dependent_patient_visit
         - shared_dependent_trip
         - allowance_limit_reached
+        - site_trip_limit_reached
         - shared_trip
         - travel_not_billable
         - kilometres
@@ -172,7 +173,7 @@ components:
     TravelRules:
       type: object
       additionalProperties: false
-      required: [plainDeductibleKm, mountainDeductibleKm, dailyBands, maxIfiPerDay, sharedIfiCoefficient, sharedTripGapMinutes]
+      required: [plainDeductibleKm, mountainDeductibleKm, dailyBands, maxIfiPerDay, maxSiteTripsPerDay, sharedIfiCoefficient, sharedTripGapMinutes]
       properties:
         plainDeductibleKm: { type: integer, minimum: 0, maximum: 100 }
         mountainDeductibleKm: { type: integer, minimum: 0, maximum: 100 }
@@ -183,8 +184,9 @@ components:
           maxItems: 5
           items: { $ref: '#/components/schemas/KilometreBand' }
         maxIfiPerDay: { type: integer, minimum: 1, maximum: 24 }
+        maxSiteTripsPerDay: { type: integer, minimum: 1, maximum: 24, description: 'The trips of one nurse to teleconsultation sites.' }
         sharedIfiCoefficient: { type: number, format: double, minimum: 0, maximum: 1 }
-        sharedTripGapMinutes: { type: integer, minimum: 0, maximum: 1440, description: 'The longest gap between two visits of one trip to a household.' }
+        sharedTripGapMinutes: { type: integer, minimum: 0, maximum: 1440, description: 'The longest gap between two visits of one trip.' }
     KilometreBand:
       type: object
       additionalProperties: false

@@ -132,6 +132,15 @@ describe('in one household', () => {
     ]);
   });
 
+  test('a draft warns that its trip rests on a visit that is not validated', async () => {
+    const [first, second] = await addHousehold('enema', 'enema');
+    await planAt(first, '09:00');
+
+    expect(
+      await fixture.checkVisit(second, { plannedAt: '2027-01-08T09:15' }),
+    ).toEqual(['advisory travel_on_pending_visit']);
+  });
+
   test('a trip that is already queued is not billed again for a dependent patient', async () => {
     const [independent, dependent] = await addHousehold(
       'enema',
@@ -145,6 +154,37 @@ describe('in one household', () => {
     expect(
       await fixture.listPaidLines(await billAt(dependent, '09:15', 10)),
     ).toEqual(['BSA = 1300', 'IFI 0.01 = 3']);
+  });
+});
+
+describe('at a teleconsultation site', () => {
+  const WITH_TRIP = ['TLL = 1200', 'IFD = 275', 'IK 6 = 210'];
+  const WITHOUT_TRIP = ['TLL = 1200'];
+
+  async function sendSiteVisit(time) {
+    return fixture.sendVisit(
+      await fixture.addPrescription(['teleconsultation_at_site']),
+      {
+        plannedAt: `2027-01-08T${time}`,
+        careLocation: 'practice',
+        travel: { zone: 'plain', roundTripKm: 10 },
+      },
+    );
+  }
+
+  test.each([
+    ['a second trip is billed', ['09:00'], WITH_TRIP],
+    ['a third trip is not billed', ['09:00', '12:00'], WITHOUT_TRIP],
+    ['successive patients share a trip', ['16:30'], WITHOUT_TRIP],
+    ['a shared trip counts once', ['09:00', '09:30'], WITH_TRIP],
+  ])('%s', async (_, earlierTimes, expected) => {
+    for (const time of earlierTimes) {
+      await sendSiteVisit(time);
+    }
+
+    expect(await fixture.listPaidLines(await sendSiteVisit('17:00'))).toEqual(
+      expected,
+    );
   });
 });
 

@@ -1,35 +1,31 @@
 import { listRound } from '../../database/repositories/round';
-import type { LocalDate } from '../../domain/dates';
-import type { UnbilledDailyFee } from '../../domain/visits/listUnbilledDailyFees';
-import { getVisitTime } from '../../domain/visits/visitState';
+import type { UnbilledDailyFee } from '../../database/repositories/unbilledDailyFees';
+import { getCareTime } from '../../domain/scoring/performedTime';
 import type { ActionContext } from '../Action';
 import { validateVisit } from '../billing/validateVisit';
 import { addVisit } from './addVisit';
 import { addPerformedAct } from './performedActs';
 import { recordCare } from './recordCare';
 
-/** Returns a visit of that day that is still on a draft, or else a new one without travel. */
+/** Returns a visit of that day whose bill can still change, or else a new one without travel. */
 async function findOrAddFeeVisit(
   context: ActionContext,
-  date: LocalDate,
-  { patientId, actCode }: UnbilledDailyFee,
+  { patient, date, actCode }: UnbilledDailyFee,
 ): Promise<string> {
   const entries = (await listRound(context.transaction, date)).filter(
     ({ visit }) =>
-      visit.patientId === patientId && visit.status === 'validated',
+      visit.patientId === patient.id && visit.status === 'validated',
   );
-  const entry =
-    entries.find(({ invoiceStatus }) => invoiceStatus === 'draft') ??
-    entries[0];
+  const entry = entries.find(({ isFrozen }) => !isFrozen) ?? entries[0];
   if (entry === undefined) {
-    throw new Error(`patient ${patientId} has no validated visit on ${date}`);
+    throw new Error(`patient ${patient.id} has no validated visit on ${date}`);
   }
-  if (entry.invoiceStatus === 'draft') {
+  if (!entry.isFrozen) {
     return entry.visit.id;
   }
-  const performedAt = getVisitTime(entry.visit);
+  const performedAt = getCareTime(entry.visit);
   const visitId = await addVisit(context, {
-    patientId,
+    patientId: patient.id,
     plannedAt: performedAt,
     actCodes: [actCode],
   });
@@ -40,10 +36,9 @@ async function findOrAddFeeVisit(
 /** Bills a daily fee that was left out of the day's visits, and returns the invoice's id. */
 export async function billDailyFee(
   context: ActionContext,
-  date: LocalDate,
   fee: UnbilledDailyFee,
 ): Promise<string> {
-  const visitId = await findOrAddFeeVisit(context, date, fee);
+  const visitId = await findOrAddFeeVisit(context, fee);
   await addPerformedAct(context, visitId, fee.actCode);
   return validateVisit(context, visitId);
 }

@@ -17,7 +17,7 @@ import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { SyncStatusBanner } from '../sync/SyncStatusBanner';
 import { formatActSummary } from '../visits/formatActSummary';
-import { DailyFeeFlags } from './DailyFeeFlags';
+import { DailyFeeFlag } from './DailyFeeFlag';
 import { DayActions } from './DayActions';
 import { EmptyRound } from './EmptyRound';
 import { FinishedVisitCard } from './FinishedVisitCard';
@@ -74,7 +74,7 @@ export function Round({ date, entries, children }: RoundProps): ReactElement {
       )}
       <SyncStatusBanner />
       {children}
-      <DailyFeeFlags date={date} entries={entries} />
+      <DailyFeeFlag date={date} />
       {entries.length === 0 ? (
         <EmptyRound date={date} />
       ) : (

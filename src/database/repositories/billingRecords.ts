@@ -1,39 +1,20 @@
 import type { Invoice, Prescription, Visit } from '../../api/schema';
-import { compareText } from '../../domain/compareText';
-import { joinDateAndTime } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
 import { groupBy } from '../../domain/groupBy';
 import { scoreOpenVisits } from '../../domain/scoring/BillingRecords';
 import type { BillingRecords } from '../../domain/scoring/BillingRecords';
 import type { DraftFacts } from '../../domain/scoring/draftInvoices';
-import { getCareDate, getCareTime } from '../../domain/scoring/performedTime';
+import {
+  compareByCareTime,
+  getCareDate,
+} from '../../domain/scoring/performedTime';
+import { includesSiteAct } from '../../domain/scoring/VisitFacts';
 import { selectValues } from '../bulkStatements';
 import { listRecordsByIds } from '../readRecords';
 import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
+import { listDayVisits } from './dayVisits';
 import { mapTariffTables } from './tariffs';
-
-/** Returns the visits performed on date, and those planned on it that have no performed time yet. */
-async function listDayVisits(
-  reader: Reader,
-  date: LocalDate,
-): Promise<Visit[]> {
-  const start = joinDateAndTime(date, '00:00');
-  const end = joinDateAndTime(date, '23:59');
-  const rows = await reader
-    .selectFrom('visit')
-    .selectAll()
-    .where(builder =>
-      builder.or([
-        builder.between('performedAt', start, end),
-        builder.between('plannedAt', start, end),
-      ]),
-    )
-    .execute();
-  return decodeRows('visit', rows).filter(
-    visit => visit.status !== 'skipped' && getCareDate(visit) === date,
-  );
-}
 
 /** Returns the patients' prescriptions that end after fromDate, latest first, then the older ones among citedIds. */
 async function listBillablePrescriptions(
@@ -80,23 +61,29 @@ async function loadBillingRecords(
 ): Promise<BillingRecords> {
   const visits: Visit[] = [];
   for (const date of dates) {
-    visits.push(...(await listDayVisits(reader, date)));
+    const dayVisits = await listDayVisits(reader, date);
+    visits.push(...dayVisits.filter(({ status }) => status !== 'skipped'));
   }
+  const tablesByDate = await mapTariffTables(reader, dates);
   const invoices = await listRecordsByIds(
     reader,
     'invoice',
     visits.flatMap(visit => visit.invoiceId ?? []),
   );
-  // Of the other patients, only the lines already queued matter.
+  // Of the other patients, only the lines already queued matter, unless they may share a trip.
   const queuedIds = new Set(
     invoices.filter(({ status }) => status !== 'draft').map(({ id }) => id),
   );
   const openVisits = visits.filter(
     ({ invoiceId }) => invoiceId !== null && !queuedIds.has(invoiceId),
   );
+  const siteVisits = visits.filter(visit => {
+    const table = tablesByDate.get(getCareDate(visit));
+    return table !== undefined && includesSiteAct(table, visit.performedActs);
+  });
   const patientIds = await listHouseholdPatientIds(
     reader,
-    [...drafts, ...openVisits].map(({ patientId }) => patientId),
+    [...drafts, ...openVisits, ...siteVisits].map(({ patientId }) => patientId),
   );
   const patients = await listRecordsByIds(reader, 'patient', patientIds);
   const citedPrescriptionIds = [
@@ -110,7 +97,7 @@ async function loadBillingRecords(
     citedPrescriptionIds,
   );
   return {
-    tablesByDate: await mapTariffTables(reader, dates),
+    tablesByDate,
     visits,
     invoices,
     patientsById: new Map(patients.map(patient => [patient.id, patient])),
@@ -134,11 +121,7 @@ export async function loadDraftFacts(
     'visit',
     drafts.flatMap(draft => draft.visitIds),
   );
-  draftVisits.sort(
-    (left, right) =>
-      compareText(getCareTime(left), getCareTime(right)) ||
-      compareText(left.id, right.id),
-  );
+  draftVisits.sort(compareByCareTime);
   const records = await loadBillingRecords(reader, drafts, [
     ...new Set(draftVisits.map(getCareDate)),
   ]);

@@ -8,21 +8,17 @@ import type {
   Treatment,
   Visit,
 } from '../../api/schema';
-import {
-  addLocalDays,
-  countMinutesBetween,
-  getDatePart,
-} from '../../domain/dates';
+import { addLocalDays, getDatePart } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
 import { listDueTreatments } from '../../domain/visits/listDueTreatments';
 import {
   canUndoValidation,
-  getVisitTime,
   isVisitFrozen,
 } from '../../domain/visits/visitState';
 import { findRecord, getRecord, listRecordsByIds } from '../readRecords';
 import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
+import { listDayVisits } from './dayVisits';
 
 /** A visit with what Today and Visit show about it. */
 export interface RoundEntry {
@@ -53,19 +49,6 @@ export async function listVisitsPlannedOn(
     query = query.where('patientId', '=', patientId);
   }
   return decodeRows('visit', await query.execute());
-}
-
-async function listVisitsPerformedOn(
-  reader: Reader,
-  date: LocalDate,
-): Promise<Visit[]> {
-  const rows = await reader
-    .selectFrom('visit')
-    .selectAll()
-    .where('performedAt', '>=', date)
-    .where('performedAt', '<', addLocalDays(date, 1))
-    .execute();
-  return decodeRows('visit', rows);
 }
 
 /** A treatment has its own end date, which may be after that of the prescribed care. */
@@ -108,13 +91,6 @@ function createEntry(
   };
 }
 
-function compareByTime(first: Visit, second: Visit): number {
-  return (
-    countMinutesBetween(getVisitTime(second), getVisitTime(first)) ||
-    first.id.localeCompare(second.id)
-  );
-}
-
 /**
  * Returns the visits of date in time order. It omits a visit whose patient has not been
  * pulled yet, and the unbilled visits of a deleted patient.
@@ -123,21 +99,13 @@ export async function listRound(
   reader: Reader,
   date: LocalDate,
 ): Promise<RoundEntry[]> {
-  const plannedVisits = await listVisitsPlannedOn(reader, date);
-  const performedVisits = await listVisitsPerformedOn(reader, date);
-  const visitsById = new Map(
-    [...plannedVisits, ...performedVisits].map(visit => [visit.id, visit]),
-  );
-  const visits = [...visitsById.values()]
-    .filter(visit => getDatePart(getVisitTime(visit)) === date)
-    .sort(compareByTime);
-
+  const visits = await listDayVisits(reader, date);
   const patientIds = [...new Set(visits.map(visit => visit.patientId))];
   const invoiceIds = visits.flatMap(visit => visit.invoiceId ?? []);
   const patients = await listRecordsByIds(reader, 'patient', patientIds);
   const invoices = await listRecordsByIds(reader, 'invoice', invoiceIds);
   const day = {
-    visits: plannedVisits,
+    visits: await listVisitsPlannedOn(reader, date),
     prescriptions: await listPrescriptionsWithTreatments(
       reader,
       patientIds,

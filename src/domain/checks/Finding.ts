@@ -42,8 +42,9 @@ const SEVERITIES = {
   bsi_missing: 'advisory',
   daily_fee_unbilled: 'advisory',
   claim_late: 'advisory',
+  visits_close: 'advisory',
+  travel_on_pending_visit: 'advisory',
   travel_missing: 'suggestion',
-  travel_on_pending_visit: 'suggestion',
   sunday_not_prescribed: 'suggestion',
   night_not_prescribed: 'suggestion',
 } satisfies Record<string, Severity>;
@@ -101,6 +102,10 @@ export function linkToPrescription(
 
 export function linkToVisit({ id }: { id: string }, field: VisitField): Fix {
   return { kind: 'visit', visitId: id, field };
+}
+
+export function linkToOtherVisit({ id }: { id: string }): Fix {
+  return { kind: 'other_visit', visitId: id };
 }
 
 /** Keeps the first of the findings with one cause, or the one with the highest amount. The next shows once it is fixed. */

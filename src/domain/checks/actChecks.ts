@@ -1,6 +1,6 @@
 import type { Visit } from '../../api/schema';
 import { getAgeInYears } from '../dates';
-import { isActiveOn } from '../scoring/prescriptionCover';
+import { isActiveOn } from '../scheduling/carePeriod';
 import type { ScoredVisit } from '../scoring/scoreDay';
 import { findTariffAct, isDailyFee } from '../scoring/tariffTables';
 import type { VisitFacts } from '../scoring/VisitFacts';
@@ -54,15 +54,19 @@ export function checkPerDayCount(scored: ScoredVisit): Finding[] {
   });
 }
 
-export function checkDuplicateActs(facts: VisitFacts): Finding[] {
-  const { visit, performedAt } = facts;
+/** The daily fee that this visit pays is no duplicate: the other visit holds it unpaid. */
+export function checkDuplicateActs(scored: ScoredVisit): Finding[] {
+  const { visit, performedAt, lines } = scored;
+  const paidFeeCode = lines.find(line => line.reason === 'daily_fee')?.actCode;
   const simultaneousCodes = listActCodes(
-    listValidatedVisits(facts).filter(
+    listValidatedVisits(scored).filter(
       other => other.id !== visit.id && other.performedAt === performedAt,
     ),
   );
   return listActCodes([visit])
-    .filter(actCode => simultaneousCodes.includes(actCode))
+    .filter(
+      actCode => actCode !== paidFeeCode && simultaneousCodes.includes(actCode),
+    )
     .map(actCode =>
       createFinding(
         'duplicate_act',

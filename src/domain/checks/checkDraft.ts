@@ -40,15 +40,16 @@ import {
   checkSuspension,
 } from './prescriptionChecks';
 import {
-  checkTripCarrier,
   getSuggestedTravel,
   suggestDailyCare,
   suggestTravel,
 } from './suggestions';
 import {
+  checkCloseVisits,
   checkDailyFeeIsBilled,
   checkDistance,
   checkSendDeadline,
+  checkTripCarrier,
   checkVisitIsPast,
 } from './visitChecks';
 
@@ -86,6 +87,7 @@ const VISIT_CHECKS: VisitCheck[] = [
   applyToPrescriptions(checkSuspension),
   checkPerDayCount,
   checkDuplicateActs,
+  checkCloseVisits,
   checkDistance,
   checkTripCarrier,
   ...EARLY_CHECKS,

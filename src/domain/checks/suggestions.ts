@@ -51,15 +51,6 @@ export function suggestTravel(
   ];
 }
 
-/** If the visit that carries the trip is skipped after this one is queued, neither bills it. */
-export function checkTripCarrier({ tripCarrier }: ScoredVisit): Finding[] {
-  if (tripCarrier === null || tripCarrier.status === 'validated') {
-    return [];
-  }
-  const fix = { kind: 'other_visit', visitId: tripCarrier.id } as const;
-  return [createFinding('travel_on_pending_visit', {}, fix)];
-}
-
 function suggestPrescriptionFlag(
   scored: ScoredVisit,
   flag: 'requiresDailyCare' | 'requiresNightCare',

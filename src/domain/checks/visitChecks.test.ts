@@ -94,6 +94,22 @@ test.each([
   },
 );
 
+test.each([
+  ['10:00', ['advisory visits_close']],
+  ['10:01', []],
+])(
+  'a visit at 09:00 to a patient planned again at %s gives %j',
+  async (time, expected) => {
+    const enema = await fixture.addPrescription(['enema']);
+    const injection = await fixture.addPrescription(['sc_injection'], {
+      patientId: enema.patientId,
+    });
+    await fixture.planVisit(injection, { plannedAt: `2027-01-08T${time}` });
+
+    expect(await fixture.checkVisit(enema)).toEqual(expected);
+  },
+);
+
 describe('money within reach', () => {
   async function reviewVisit(overrides) {
     const prescription = await prescribeFrom('2027-01-03', {

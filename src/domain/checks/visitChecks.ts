@@ -1,10 +1,13 @@
 import type { Visit } from '../../api/schema';
+import { countMinutesBetween } from '../dates';
 import type { LocalDate } from '../dates';
 import { addWorkingDays } from '../scoring/holidays';
-import { getCareDate } from '../scoring/performedTime';
+import { getCareDate, getCareTime } from '../scoring/performedTime';
+import type { ScoredVisit } from '../scoring/scoreDay';
 import { includesDailyFee } from '../scoring/VisitFacts';
 import type { VisitFacts } from '../scoring/VisitFacts';
-import { createFinding, linkToVisit } from './Finding';
+import { checkDuplicateActs } from './actChecks';
+import { createFinding, linkToOtherVisit, linkToVisit } from './Finding';
 import type { Finding } from './Finding';
 
 export function checkVisitIsPast(visit: Visit, today: LocalDate): Finding[] {
@@ -17,6 +20,36 @@ export function checkDistance({ visit, table }: VisitFacts): Finding[] {
   const limit = table.checks.maxRoundTripKm;
   return visit.travel !== null && visit.travel.roundTripKm > limit
     ? [createFinding('distance_high', { limit }, linkToVisit(visit, 'travel'))]
+    : [];
+}
+
+/** If the visit that carries the trip is skipped after this one is queued, neither bills it. */
+export function checkTripCarrier({ tripCarrier }: ScoredVisit): Finding[] {
+  return tripCarrier === null || tripCarrier.status === 'validated'
+    ? []
+    : [
+        createFinding(
+          'travel_on_pending_visit',
+          {},
+          linkToOtherVisit(tripCarrier),
+        ),
+      ];
+}
+
+/** NGAP articles 11B and 13: one visit recorded as two would bill two first acts and two trips. */
+export function checkCloseVisits(scored: ScoredVisit): Finding[] {
+  const { visit, dayVisits, performedAt, isDailyFeeDay, table, lines } = scored;
+  const limit = table.travel.sharedTripGapMinutes;
+  const closeVisit = dayVisits.find(
+    other =>
+      other.id !== visit.id &&
+      Math.abs(countMinutesBetween(getCareTime(other), performedAt)) <= limit,
+  );
+  // Acts take no rank on a daily-fee day.
+  const canOverbill =
+    !isDailyFeeDay || lines.some(line => line.kind === 'travel');
+  return closeVisit && canOverbill && checkDuplicateActs(scored).length === 0
+    ? [createFinding('visits_close', { limit }, linkToOtherVisit(closeVisit))]
     : [];
 }
 

@@ -7,6 +7,8 @@ export interface SameDayFacts {
   billedKm: number;
   /** billedKm by the percent at which it was paid. By default, billedKm fills the bands in order. */
   billedKmByPercent?: Record<number, number>;
+  /** The nurse's trips to a teleconsultation site. None by default. */
+  siteTripCount?: number;
   isDailyFeeDay: boolean;
   /** For this patient. */
   isDailyFeeBilled: boolean;
@@ -29,4 +31,6 @@ export interface ScoringInput {
   /** isSharedTrip means that another patient's visit bills the trip. */
   travel: (Travel & { isSharedTrip: boolean }) | null;
   sameDay: SameDayFacts;
+  /** The acts complete a visit that has already billed its surcharges and travel. */
+  isSupplement?: boolean;
 }

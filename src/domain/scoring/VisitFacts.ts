@@ -12,6 +12,7 @@ import { listDueActs } from '../scheduling/carePeriod';
 import { getCareTime } from './performedTime';
 import { findActPrescription } from './prescriptionCover';
 import { findTariffAct, isDailyFee } from './tariffTables';
+import { isSiteAct } from './travel';
 
 export interface BilledAct {
   act: TariffAct;
@@ -48,6 +49,10 @@ export function includesDailyFee(
   acts: { actCode: string }[],
 ): boolean {
   return acts.some(({ actCode }) => isDailyFee(findTariffAct(table, actCode)));
+}
+
+export function includesSiteAct(table: TariffTable, acts: VisitAct[]): boolean {
+  return acts.some(({ actCode }) => isSiteAct(findTariffAct(table, actCode)));
 }
 
 function isDailyFeeDay(

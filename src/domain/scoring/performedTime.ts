@@ -1,4 +1,5 @@
 import type { Visit } from '../../api/schema';
+import { compareText } from '../compareText';
 import { countMinutesBetween, getDatePart } from '../dates';
 import type { LocalDate, LocalDateTime } from '../dates';
 
@@ -30,4 +31,13 @@ export function getCareTime(visit: VisitTimes): LocalDateTime {
 
 export function getCareDate(visit: VisitTimes): LocalDate {
   return getDatePart(getCareTime(visit));
+}
+
+/** Orders visits alike on every phone. */
+export function compareByCareTime(left: Visit, right: Visit): number {
+  return (
+    compareText(getCareTime(left), getCareTime(right)) ||
+    compareText(left.plannedAt, right.plannedAt) ||
+    compareText(left.id, right.id)
+  );
 }

@@ -1,23 +1,6 @@
 import type { PrescribedAct, Prescription, TariffAct } from '../../api/schema';
 import type { LocalDate } from '../dates';
-import { findSuspension, getEndOn } from '../scheduling/carePeriod';
-
-function isWithinPrescription(
-  prescription: Prescription,
-  date: LocalDate,
-): boolean {
-  return prescription.startOn <= date && date < getEndOn(prescription);
-}
-
-export function isActiveOn(
-  prescription: Prescription,
-  date: LocalDate,
-): boolean {
-  return (
-    isWithinPrescription(prescription, date) &&
-    findSuspension(prescription, date) === null
-  );
-}
+import { isActiveOn } from '../scheduling/carePeriod';
 
 function coversAct({ actCode }: PrescribedAct, act: TariffAct): boolean {
   return actCode === act.code || (act.prescribedWith ?? []).includes(actCode);

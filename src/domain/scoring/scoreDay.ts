@@ -1,29 +1,21 @@
 import type { InvoiceLine, Visit } from '../../api/schema';
-import { compareText } from '../compareText';
 import { buildInvoiceLines } from './buildInvoiceLines';
-import { getCareTime } from './performedTime';
+import { compareByCareTime } from './performedTime';
 import { scoreVisit } from './scoreVisit';
 import type { SameDayFacts, ScoringInput } from './ScoringInput';
-import { mapTripCarriers } from './sharedTrips';
+import { countSiteTrips, mapTripCarriers } from './sharedTrips';
 import type { FrozenLines } from './sharedTrips';
+import { isDailyFee } from './tariffTables';
 import { listBilledPrescriptions } from './VisitFacts';
 import type { VisitFacts } from './VisitFacts';
 
 export interface ScoredVisit extends VisitFacts {
-  /** The visit to another patient of the household that bills this trip. */
+  /** The visit to another patient at this address that bills this trip. */
   tripCarrier: Visit | null;
   /** The patient's visits of the day that take precedence: frozen ones, and earlier drafts. */
   precedingVisits: Visit[];
   input: ScoringInput;
   lines: InvoiceLine[];
-}
-
-function compareByCareTime(left: Visit, right: Visit): number {
-  return (
-    compareText(getCareTime(left), getCareTime(right)) ||
-    compareText(left.plannedAt, right.plannedAt) ||
-    compareText(left.id, right.id)
-  );
 }
 
 function sumKilometres(
@@ -43,6 +35,7 @@ function sumKilometres(
 
 function buildSameDayFacts(
   facts: VisitFacts,
+  nurseVisits: VisitFacts[],
   billedLines: ReadonlyMap<string, InvoiceLine[]>,
 ): SameDayFacts {
   const paidPatientLines = facts.dayVisits
@@ -50,6 +43,7 @@ function buildSameDayFacts(
     .filter(line => line.amountCents > 0);
   return {
     ...sumKilometres([...billedLines.values()].flat()),
+    siteTripCount: countSiteTrips(nurseVisits, billedLines),
     isDailyFeeDay: facts.isDailyFeeDay,
     isDailyFeeBilled: paidPatientLines.some(
       line => line.reason === 'daily_fee',
@@ -58,9 +52,23 @@ function buildSameDayFacts(
   };
 }
 
+/** True for a daily fee that is billed alone, for a visit that was sent without it. */
+function isFeeSupplement(
+  { acts, performedAt }: VisitFacts,
+  precedingVisits: Visit[],
+): boolean {
+  return (
+    acts.every(({ act }) => isDailyFee(act)) &&
+    precedingVisits.some(visit => visit.performedAt === performedAt)
+  );
+}
+
 function buildScoringInput(
   facts: VisitFacts,
-  isSharedTrip: boolean,
+  {
+    tripCarrier,
+    precedingVisits,
+  }: Pick<ScoredVisit, 'tripCarrier' | 'precedingVisits'>,
   sameDay: SameDayFacts,
 ): ScoringInput {
   const { visit, patient, acts, performedAt } = facts;
@@ -84,8 +92,12 @@ function buildScoringInput(
       ),
       isUrgent: visit.isUrgent,
     },
-    travel: visit.travel && { ...visit.travel, isSharedTrip },
+    travel: visit.travel && {
+      ...visit.travel,
+      isSharedTrip: tripCarrier !== null,
+    },
     sameDay,
+    isSupplement: isFeeSupplement(facts, precedingVisits),
   };
 }
 
@@ -112,8 +124,8 @@ export function scoreDay(
       );
       const input = buildScoringInput(
         facts,
-        tripCarrier !== null,
-        buildSameDayFacts(facts, billedLines),
+        { tripCarrier, precedingVisits },
+        buildSameDayFacts(facts, dayVisits, billedLines),
       );
       const lines = buildInvoiceLines(
         facts,

@@ -35,11 +35,11 @@ export function scoreVisit(
   const actLines = isDailyFeeDay
     ? scoreDailyFeeActs(tariffTable, acts, isDailyFeeBilled)
     : rankActs(tariffTable, acts, input.careLocation);
-  const lines = [
-    ...actLines,
+  const visitLines = [
     ...scoreCareSurcharges(tariffTable, facts, acts),
     ...scoreTimeSurcharge(tariffTable, facts, acts),
     ...scoreTravel(tariffTable, facts, acts),
   ];
+  const lines = input.isSupplement ? actLines : [...actLines, ...visitLines];
   return { lines, totalCents: sumAmountCents(lines) };
 }

@@ -2,8 +2,9 @@ import type { InvoiceLine, LineReason, Visit } from '../../api/schema';
 import { compareText } from '../compareText';
 import { countMinutesBetween } from '../dates';
 import { groupBy } from '../groupBy';
+import { getVisitTravel } from '../visits/careEntries';
 import { isOnSchedule } from './performedTime';
-import { canBillTravel } from './travel';
+import { canBillTravel, isSiteAct } from './travel';
 import type { VisitFacts } from './VisitFacts';
 
 /** The lines of the visits whose billing can no longer change, by visit id. */
@@ -14,6 +15,34 @@ const CARRIER_REASONS: LineReason[] = [
   'dependent_patient_visit',
   'allowance_limit_reached',
 ];
+
+const SITE_DESTINATION = 'teleconsultation_site';
+
+function carriesTrip(lines: InvoiceLine[] = []): boolean {
+  return lines.some(line => CARRIER_REASONS.includes(line.reason));
+}
+
+function isAtSite({ acts }: VisitFacts): boolean {
+  return acts.some(({ act }) => isSiteAct(act));
+}
+
+export function countSiteTrips(
+  dayVisits: VisitFacts[],
+  billedLines: ReadonlyMap<string, InvoiceLine[]>,
+): number {
+  return dayVisits.filter(
+    facts => isAtSite(facts) && carriesTrip(billedLines.get(facts.visit.id)),
+  ).length;
+}
+
+/** NGAP articles 13D and 14.9.5. Returns null for a visit that shares no trip. */
+function findSharedDestination(facts: VisitFacts): string | null {
+  const { visit, patient } = facts;
+  if (isAtSite(facts)) {
+    return visit.status === 'validated' ? SITE_DESTINATION : null;
+  }
+  return visit.careLocation === 'home' ? patient.householdId : null;
+}
 
 // Planned times count too, because a late validation shifts a performed time by up to two hours.
 function areConsecutive(earlier: VisitFacts, later: VisitFacts): boolean {
@@ -41,9 +70,9 @@ function continuesTrip(trip: VisitFacts[], facts: VisitFacts): boolean {
   );
 }
 
-function splitIntoTrips(householdVisits: VisitFacts[]): VisitFacts[][] {
+function splitIntoTrips(destinationVisits: VisitFacts[]): VisitFacts[][] {
   const trips: VisitFacts[][] = [];
-  for (const facts of householdVisits) {
+  for (const facts of destinationVisits) {
     const currentTrip = trips[trips.length - 1];
     if (currentTrip && continuesTrip(currentTrip, facts)) {
       currentTrip.push(facts);
@@ -55,12 +84,8 @@ function splitIntoTrips(householdVisits: VisitFacts[]): VisitFacts[][] {
 }
 
 function canCarryTravel({ visit, patient, acts }: VisitFacts): boolean {
-  const travel =
-    visit.status === 'planned'
-      ? (visit.travel ?? patient.usualTravel)
-      : visit.travel;
   return (
-    travel !== null &&
+    getVisitTravel(visit, patient) !== null &&
     canBillTravel(
       acts.map(({ act }) => act),
       visit.careLocation,
@@ -74,9 +99,7 @@ function findCarrier(
   frozenLines: FrozenLines,
 ): VisitFacts | undefined {
   const frozenCarrier = trip.find(({ visit }) =>
-    frozenLines
-      .get(visit.id)
-      ?.some(line => CARRIER_REASONS.includes(line.reason)),
+    carriesTrip(frozenLines.get(visit.id)),
   );
   const candidates = trip
     .filter(facts => !frozenLines.has(facts.visit.id) && canCarryTravel(facts))
@@ -101,13 +124,10 @@ export function mapTripCarriers(
   dayVisits: VisitFacts[],
   frozenLines: FrozenLines,
 ): Map<string, Visit> {
-  const householdVisits = dayVisits.filter(
-    ({ patient, visit }) =>
-      patient.householdId !== null && visit.careLocation === 'home',
+  const trips = [...groupBy(dayVisits, findSharedDestination)].flatMap(
+    ([destination, visits]) =>
+      destination === null ? [] : splitIntoTrips(visits),
   );
-  const trips = [
-    ...groupBy(householdVisits, facts => facts.patient.householdId).values(),
-  ].flatMap(splitIntoTrips);
   const carriers = new Map<string, Visit>();
   for (const trip of trips) {
     const carrier = findCarrier(trip, frozenLines);

@@ -10,15 +10,31 @@ import { createLine, FULL_PERCENT, toHundredths } from './scoredLines';
 import type { ScoredLine } from './scoredLines';
 import type { SameDayFacts, ScoringInput } from './ScoringInput';
 
+/** True for the act done at a teleconsultation site, the only one that takes travel away from the home. */
+export function isSiteAct(act: TariffAct | undefined): boolean {
+  return act?.limits.travel === 'anywhere';
+}
+
 // NGAP articles 13 and 14.9.5.
 export function canBillTravel(
   acts: TariffAct[],
   careLocation: CareLocation,
 ): boolean {
   return acts.some(
-    ({ limits }) =>
-      limits.travel === 'anywhere' ||
-      (limits.travel !== 'never' && careLocation === 'home'),
+    act =>
+      isSiteAct(act) ||
+      (act.limits.travel !== 'never' && careLocation === 'home'),
+  );
+}
+
+// NGAP article 14.9.5.
+function exceedsSiteTripLimit(
+  table: TariffTable,
+  { siteTripCount = 0 }: SameDayFacts,
+  acts: TariffAct[],
+): boolean {
+  return (
+    acts.some(isSiteAct) && siteTripCount >= table.travel.maxSiteTripsPerDay
   );
 }
 
@@ -136,6 +152,9 @@ export function scoreTravel(
     return careLocation === 'home'
       ? [createUnpaidAllowance(table, sameDay, 'travel_not_billable')]
       : [];
+  }
+  if (!travel.isSharedTrip && exceedsSiteTripLimit(table, sameDay, acts)) {
+    return [createUnpaidAllowance(table, sameDay, 'site_trip_limit_reached')];
   }
   const allowance = scoreAllowance(table, sameDay, travel.isSharedTrip);
   return travel.isSharedTrip
