@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../api/schema';
+import { ExportRecordButton } from '../dataTransfer/ExportRecordButton';
 import { Notice } from '../Notice';
 import { PatientNotices } from '../visits/PatientNotices';
 import { DeletePatientButton } from './DeletePatientButton';
@@ -33,6 +34,7 @@ export function PatientOverview({
       <PatientPrescriptions patient={patient} />
       <PatientCover patient={patient} />
       <PatientContacts patient={patient} />
+      <ExportRecordButton patientId={patient.id} />
       {!isDeleted && <DeletePatientButton patient={patient} />}
     </>
   );

@@ -1,5 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Euro from 'lucide-react-native/icons/euro';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -24,7 +25,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'dataTransfer']);
   const cardReader = useQuery(findCurrentCardReader).data;
   const version = useQuery(findTariffTable, useToday()).data?.version;
   return (
@@ -75,6 +76,12 @@ export function SettingsScreen({
           subtitle={t('patientImportHint')}
           leading={<IconCircle glyph={FileUp} />}
           onPress={() => navigation.navigate('PatientImport')}
+        />
+        <ListRow
+          title={t('dataTransfer:export.title')}
+          subtitle={t('dataTransfer:export.hint')}
+          leading={<IconCircle glyph={FileDown} />}
+          onPress={() => navigation.navigate('DataExport')}
         />
       </MenuSection>
       <SignOutButton />
