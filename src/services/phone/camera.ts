@@ -1,7 +1,8 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { Asset, CameraOptions } from 'react-native-image-picker';
 import type { Camera } from '../Camera';
-import { convertUriToPath, deleteIfExists } from './files';
+import { convertUriToPath, deleteIfExists, readBytes } from './files';
+import { hasLocationMetadata, isJpegOrPng } from './imageMetadata';
 import { requestPermission } from './permissions';
 
 /** About 170 dots per inch on an A4 page. */
@@ -16,9 +17,17 @@ const OPTIONS: CameraOptions = {
 };
 
 /** The library returns the original file, metadata included, for a GIF on iOS and after a failed resize on Android. */
-function isReencoded({ type, width = 0, height = 0 }: Asset): boolean {
+async function isSafeToStore({
+  uri,
+  width = 0,
+  height = 0,
+}: Asset): Promise<boolean> {
   const longSide = Math.max(width, height);
-  return type !== 'image/gif' && longSide > 0 && longSide <= MAX_SIDE_PIXELS;
+  if (uri === undefined || longSide <= 0 || longSide > MAX_SIDE_PIXELS) {
+    return false;
+  }
+  const bytes = await readBytes(convertUriToPath(uri));
+  return isJpegOrPng(bytes) && !hasLocationMetadata(bytes);
 }
 
 export const camera: Camera = {
@@ -36,8 +45,9 @@ export const camera: Camera = {
     }
 
     const uris = assets.flatMap(asset => asset.uri ?? []);
+    const checkResults = await Promise.all(assets.map(isSafeToStore));
     // Before Android 13 the picker ignores selectionLimit.
-    const keptCount = assets.every(isReencoded) ? maxCount : 0;
+    const keptCount = checkResults.every(Boolean) ? maxCount : 0;
     await Promise.all(
       uris.slice(keptCount).map(convertUriToPath).map(deleteIfExists),
     );
