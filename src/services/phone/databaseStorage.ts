@@ -40,6 +40,8 @@ async function openConnection(): Promise<SqlConnection> {
     await database.execute('pragma journal_mode = wal');
     // A committed visit must survive a flat battery.
     await database.execute('pragma synchronous = full');
+    // On iOS, a plain fsync leaves the write in the storage's cache. Android ignores this pragma.
+    await database.execute('pragma fullfsync = on');
   } catch (error) {
     database.close();
     throw error;
