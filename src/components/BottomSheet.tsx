@@ -2,20 +2,16 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createStylesHook, useColors } from '../theme/useColors';
 import { repeatInterruptedToast } from '../utils/toasts';
-import { AppLockGate } from './account/AppLockGate';
+import { AppLockGate, useLockedBackAction } from './account/AppLockGate';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { SheetScrollView } from './SheetScrollView';
 import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 
@@ -30,6 +26,7 @@ interface BottomSheetProps {
 /**
  * A sheet that is open for as long as it is mounted, so its state starts afresh each time.
  * iOS presents one modal per parent: render a second sheet among the children of the first.
+ * It also dismisses one at a time: closing both in one update can leave the first on screen.
  */
 export function BottomSheet({
   title,
@@ -41,6 +38,7 @@ export function BottomSheet({
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const lockedBackAction = useLockedBackAction();
   useEffect(() => repeatInterruptedToast, []);
 
   return (
@@ -51,7 +49,7 @@ export function BottomSheet({
       backdropColor={colors.backdrop}
       backdropOpacity={0.5}
       onBackdropPress={onClose}
-      onBackButtonPress={onClose}
+      onBackButtonPress={lockedBackAction ?? onClose}
       style={styles.modal}
     >
       <AppLockGate>
@@ -79,12 +77,7 @@ export function BottomSheet({
                 onPress={onClose}
               />
             </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {Boolean(footer) && (
               <Column gap="small" style={styles.footer}>
                 {footer}
@@ -119,11 +112,6 @@ const useStyles = createStylesHook(colors =>
       paddingHorizontal: spacing.gutter,
       paddingTop: spacing.large,
       paddingBottom: spacing.small,
-    },
-    content: {
-      gap: spacing.medium,
-      paddingHorizontal: spacing.gutter,
-      paddingVertical: spacing.tiny,
     },
     footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.large },
   }),

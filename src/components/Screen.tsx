@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNativeViews } from '../hooks/useNativeViews';
+import type { ScrollHandle } from '../services/views';
 import { sizes, spacing } from '../theme/metrics';
 import { createStylesHook } from '../theme/useColors';
+import { ErrorViewsContext, useScrollToError } from './form/useScrollToError';
 import { Column } from './Layout';
 
 /** Padding and width of a screen's scrolling content, for a list that scrolls by itself. */
@@ -20,6 +22,24 @@ export const screenContentStyle: ViewStyle = {
   paddingTop: spacing.large,
   paddingBottom: spacing.huge,
 };
+
+function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { FormScrollView } = useNativeViews();
+  const scrollViewRef = useRef<ScrollHandle>(null);
+  const { contentRef, errorViews } = useScrollToError(scrollViewRef);
+  return (
+    <FormScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContainer}
+    >
+      <View ref={contentRef} style={screenContentStyle}>
+        <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+      </View>
+    </FormScrollView>
+  );
+}
 
 interface ScreenProps {
   header: ReactNode;
@@ -37,7 +57,6 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { FormScrollView } = useNativeViews();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -52,12 +71,7 @@ export function Screen({
       {header}
       <View style={styles.body}>
         {isScrollable ? (
-          <FormScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={screenContentStyle}
-          >
-            {children}
-          </FormScrollView>
+          <ScreenScrollView>{children}</ScreenScrollView>
         ) : (
           children
         )}
@@ -82,6 +96,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.screen },
     body: { flex: 1 },
+    scrollContainer: { flexGrow: 1 },
     footer: {
       borderTopWidth: 1,
       borderTopColor: colors.border,

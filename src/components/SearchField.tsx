@@ -9,6 +9,7 @@ import { createStylesHook, useColors } from '../theme/useColors';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
+import { MAX_FONT_SCALE } from './Typography';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -32,6 +33,7 @@ export function SearchField({
       <TextInput
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         value={value}
         onChangeText={onChange}

@@ -6,6 +6,9 @@ import { textStyles } from '../theme/typography';
 import type { TextVariant } from '../theme/typography';
 import { useColors } from '../theme/useColors';
 
+/** iOS goes up to 3.6, at which a screen's header and footer leave no room for its content. */
+export const MAX_FONT_SCALE = 2;
+
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
@@ -22,6 +25,7 @@ export function Typography({
   const colors = useColors();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

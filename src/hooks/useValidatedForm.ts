@@ -8,6 +8,7 @@ import type {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { describeIssue } from '../localization/describeIssue';
+import { reportInvalidSubmit } from '../utils/invalidSubmits';
 import { showErrorToast } from '../utils/toasts';
 import { useTask } from './useTask';
 import type { Task } from './useTask';
@@ -37,10 +38,16 @@ export function useValidatedForm<Input extends FieldValues, Output>({
       error: issue => describeIssue(i18n, issue),
     }),
   });
-  const submit = useTask(() =>
-    form.handleSubmit(onSubmit, () =>
-      showErrorToast(t('validation.formHasErrors')),
-    )(),
-  );
+  const submit = useTask(async () => {
+    let isInvalid = false;
+    await form.handleSubmit(onSubmit, () => {
+      isInvalid = true;
+    })();
+    // The form publishes its errors only after the callback above returns.
+    if (isInvalid) {
+      showErrorToast(t('validation.formHasErrors'));
+      reportInvalidSubmit();
+    }
+  });
   return { form, submit };
 }

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { useLockedBackAction } from '../components/account/AppLockGate';
+import { useBackButton } from '../hooks/useBackButton';
 import { useColors } from '../theme/useColors';
 import type { RootRoutes, ScreenMap } from './types';
 
@@ -17,6 +19,8 @@ export function ScreenStack({
   initialRouteName,
 }: ScreenStackProps): ReactElement {
   const colors = useColors();
+  // Subscribes after NavigationContainer, also when the app starts locked.
+  useBackButton(useLockedBackAction());
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.screen },

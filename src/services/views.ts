@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
 /** The picker is open for as long as it is mounted. */
@@ -9,11 +10,15 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface ScrollHandle {
+  scrollTo(offset: { y: number }): void;
+}
+
 /** A scroll view that keeps the focused field above the keyboard. */
 export type FormScrollViewProps = Pick<
   ScrollViewProps,
   'children' | 'contentContainerStyle' | 'keyboardShouldPersistTaps'
->;
+> & { ref?: Ref<ScrollHandle> };
 
 export interface VideoPlayerProps {
   videoId: string;

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { ToastShowParams } from 'react-native-toast-message';
 
@@ -6,9 +7,11 @@ const REPEAT_WINDOW_MS = 500;
 // Module state, like the library's own list of toast hosts.
 let latestToast: { params: ToastShowParams; shownAtMs: number } | null = null;
 
-function showToast(params: ToastShowParams): void {
+function showToast(params: ToastShowParams & { text1: string }): void {
   latestToast = { params, shownAtMs: Date.now() };
   Toast.show(params);
+  // iOS has no live regions.
+  AccessibilityInfo.announceForAccessibility(params.text1);
 }
 
 export function showSuccessToast(message: string): void {

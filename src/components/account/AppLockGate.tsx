@@ -2,7 +2,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useColors';
@@ -20,6 +20,12 @@ export interface AppLockControls {
 
 /** Null while signed out. */
 export const AppLockContext = createContext<AppLockControls | null>(null);
+
+/** While the app is locked, Android's back button leaves it instead of acting behind the lock. */
+export function useLockedBackAction(): (() => void) | undefined {
+  const controls = useContext(AppLockContext);
+  return controls?.isLocked ? () => BackHandler.exitApp() : undefined;
+}
 
 function LockCover({
   onUnlockPress,

@@ -1,29 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 import { showErrorToast } from '../../utils/toasts';
 import { AppLockContext, AppLockGate } from './AppLockGate';
-
-/** Makes Android's back button leave the app instead of navigating behind the lock. */
-function useExitOnBackPress(isActive: boolean): void {
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        BackHandler.exitApp();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isActive]);
-}
 
 export function AppLockProvider({
   children,
@@ -54,7 +37,6 @@ export function AppLockProvider({
   });
 
   useEffect(() => appLock.watchInactivity(), [appLock]);
-  useExitOnBackPress(isLocked);
   // One prompt per lock: the prompt itself takes the app out of the foreground and back.
   useEffect(() => {
     if (!isLocked) {

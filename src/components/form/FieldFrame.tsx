@@ -1,9 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useContext, useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Typography } from '../Typography';
+import { ErrorViewsContext } from './useScrollToError';
 
 export interface FieldProps {
   label: string;
@@ -13,13 +16,29 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  const errorViews = useContext(ErrorViewsContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (view === null || errorViews === null) {
+      return undefined;
+    }
+    errorViews.add(view);
+    return () => {
+      errorViews.delete(view);
+    };
+  }, [errorViews]);
+
   return (
-    <Row gap="small" align="flex-start" aria-live="polite">
-      <Icon glyph={CircleAlert} color="blocking" size={17} />
-      <Typography variant="secondary" color="blocking" role="alert">
-        {message}
-      </Typography>
-    </Row>
+    <View ref={viewRef} collapsable={false} aria-live="polite">
+      <Row gap="small" align="flex-start">
+        <Icon glyph={CircleAlert} color="blocking" size={17} />
+        <Typography variant="secondary" color="blocking" role="alert">
+          {message}
+        </Typography>
+      </Row>
+    </View>
   );
 }
 

@@ -10,7 +10,7 @@ import { inputTextStyle } from '../../theme/typography';
 import { createStylesHook, useColors } from '../../theme/useColors';
 import { removeNulCharacters } from '../../utils/fieldSchemas';
 import { Column } from '../Layout';
-import { Typography } from '../Typography';
+import { MAX_FONT_SCALE, Typography } from '../Typography';
 import { FieldBox, FieldBoxButton } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldFrame';
@@ -54,6 +54,7 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           onChangeText={text => onChange(removeNulCharacters(text))}
           onFocus={() => setIsFocused(true)}

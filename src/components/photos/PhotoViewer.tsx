@@ -11,10 +11,10 @@ import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useColors';
-import { AppLockGate } from '../account/AppLockGate';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { AppLockGate, useLockedBackAction } from '../account/AppLockGate';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
+import { Notice } from '../Notice';
 import { Typography } from '../Typography';
 import { PhotoPage } from './PhotoPage';
 
@@ -38,6 +38,7 @@ export function PhotoViewer({
   const { t } = useTranslation(['prescriptions', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const lockedBackAction = useLockedBackAction();
   const [isZoomed, setIsZoomed] = useState(false);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const photoId = photoIds[index];
@@ -46,7 +47,11 @@ export function PhotoViewer({
   }
 
   return (
-    <Modal statusBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      animationType="fade"
+      onRequestClose={lockedBackAction ?? onClose}
+    >
       <AppLockGate>
         <StatusBar barStyle="light-content" />
         <View
@@ -84,39 +89,47 @@ export function PhotoViewer({
             photoId={photoId}
             isZoomed={isZoomed}
           />
-          <Row justify="space-between" style={styles.bar}>
-            <IconButton
-              glyph={ChevronLeft}
-              label={t('photos.previous')}
-              isDisabled={index === 0}
-              onPress={() => onIndexChange(index - 1)}
-            />
-            <IconButton
-              glyph={isZoomed ? ZoomOut : ZoomIn}
-              label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
-              onPress={() => setIsZoomed(!isZoomed)}
-            />
-            <IconButton
-              glyph={ChevronRight}
-              label={t('photos.next')}
-              isDisabled={index === photoIds.length - 1}
-              onPress={() => onIndexChange(index + 1)}
-            />
-          </Row>
+          {isConfirmingRemoval ? (
+            <View style={styles.bar}>
+              <Notice
+                tone="blocking"
+                title={t('photos.removeTitle')}
+                message={t('photos.removeMessage')}
+                action={{
+                  label: t('common:actions.delete'),
+                  onPress: () => {
+                    onClose();
+                    onRemove?.(photoId);
+                  },
+                }}
+                secondaryAction={{
+                  label: t('common:actions.cancel'),
+                  onPress: () => setIsConfirmingRemoval(false),
+                }}
+              />
+            </View>
+          ) : (
+            <Row justify="space-between" style={styles.bar}>
+              <IconButton
+                glyph={ChevronLeft}
+                label={t('photos.previous')}
+                isDisabled={index === 0}
+                onPress={() => onIndexChange(index - 1)}
+              />
+              <IconButton
+                glyph={isZoomed ? ZoomOut : ZoomIn}
+                label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
+                onPress={() => setIsZoomed(!isZoomed)}
+              />
+              <IconButton
+                glyph={ChevronRight}
+                label={t('photos.next')}
+                isDisabled={index === photoIds.length - 1}
+                onPress={() => onIndexChange(index + 1)}
+              />
+            </Row>
+          )}
         </View>
-        {isConfirmingRemoval && (
-          <ConfirmSheet
-            title={t('photos.removeTitle')}
-            message={t('photos.removeMessage')}
-            confirmLabel={t('common:actions.delete')}
-            isDestructive
-            onConfirm={() => {
-              onClose();
-              onRemove?.(photoId);
-            }}
-            onClose={() => setIsConfirmingRemoval(false)}
-          />
-        )}
       </AppLockGate>
     </Modal>
   );

@@ -9,8 +9,8 @@ import type { TreatmentFormInput } from '../../domain/prescriptions/treatmentFor
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { FormDateField, FormTextField } from '../form/FormFields';
+import { Notice } from '../Notice';
 import { TreatmentTimesField } from './TreatmentTimesField';
 
 // Offered when the visits come from another prescription. A dose is due at the nearest visit.
@@ -47,7 +47,25 @@ export function TreatmentSheet({
     <BottomSheet
       title={t('treatment.title')}
       onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
-      footer={<Button label={t('treatment.save')} onPress={submit.run} />}
+      footer={
+        isConfirmingClose ? (
+          <Notice
+            tone="blocking"
+            title={t('common:unsavedChanges.title')}
+            message={t('common:unsavedChanges.message')}
+            action={{
+              label: t('common:unsavedChanges.confirm'),
+              onPress: onClose,
+            }}
+            secondaryAction={{
+              label: t('common:actions.cancel'),
+              onPress: () => setIsConfirmingClose(false),
+            }}
+          />
+        ) : (
+          <Button label={t('treatment.save')} onPress={submit.run} />
+        )
+      }
     >
       <FormTextField
         control={control}
@@ -86,16 +104,6 @@ export function TreatmentSheet({
           variant="danger"
           isCompact
           onPress={onRemove}
-        />
-      )}
-      {isConfirmingClose && (
-        <ConfirmSheet
-          title={t('common:unsavedChanges.title')}
-          message={t('common:unsavedChanges.message')}
-          confirmLabel={t('common:unsavedChanges.confirm')}
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingClose(false)}
         />
       )}
     </BottomSheet>

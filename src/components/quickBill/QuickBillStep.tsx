@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
@@ -28,6 +29,7 @@ export function QuickBillStep({
 }: QuickBillStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useBackButton(useIsFocused() ? footer?.onBack : undefined);
   return (
     <Screen
       header={

@@ -14,6 +14,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Touchable } from '../Touchable';
+import { MAX_FONT_SCALE } from '../Typography';
 
 interface MessageComposerProps {
   label: string;
@@ -48,6 +49,7 @@ export function MessageComposer({
           multiline
           aria-label={label}
           placeholder={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           value={text}
           onChangeText={setText}

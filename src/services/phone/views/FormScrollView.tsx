@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
@@ -13,12 +13,21 @@ const FIELD_MARGIN = 32;
  * Android then scrolls to the focused field by itself. On iOS the library does, but assumes that the
  * view fills the window: extraHeight makes up for the header and the footer.
  */
-export function FormScrollView(props: FormScrollViewProps): ReactElement {
+export function FormScrollView({
+  ref,
+  ...props
+}: FormScrollViewProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
   const [heightWithoutKeyboard, setHeightWithoutKeyboard] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollView>(null);
+  useImperativeHandle(ref, () => ({
+    scrollTo: ({ y }) => scrollViewRef.current?.scrollToPosition(0, y),
+  }));
+
   return (
     <KeyboardAwareScrollView
       {...props}
+      ref={scrollViewRef}
       contentInset={NO_INSET}
       enableResetScrollToCoords={false}
       extraHeight={
