@@ -1,5 +1,19 @@
-import { grayscale, PageSizes } from 'pdf-lib';
-import type { PDFDocument, PDFFont, PDFPage } from 'pdf-lib';
+import {
+  beginText,
+  endText,
+  lineTo,
+  moveText,
+  moveTo,
+  PageSizes,
+  PDFName,
+  setFontAndSize,
+  setLineWidth,
+  setStrokingGrayscaleColor,
+  showText,
+  stroke,
+} from 'pdf-lib';
+import type { PDFDocument, PDFPage } from 'pdf-lib';
+import type { CachedFont } from './CachedFont';
 import { wrapText } from './wrapText';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
@@ -23,17 +37,18 @@ export interface RowStyle {
   hasRule?: boolean;
 }
 
+type FontKey = 'regular' | 'bold';
+
 /** Draws rows of wrapped text from the top of A4 pages downwards. */
 export class PageWriter {
   private page: PDFPage;
-  private readonly characterWidths = new Map<string, number>();
   private top = PAGE_HEIGHT - MARGIN;
 
   constructor(
     private readonly document: PDFDocument,
-    private readonly fonts: { regular: PDFFont; bold: PDFFont },
+    private readonly fonts: Record<FontKey, CachedFont>,
   ) {
-    this.page = document.addPage(PageSizes.A4);
+    this.page = this.createPage();
   }
 
   addSpace(height: number): void {
@@ -45,7 +60,7 @@ export class PageWriter {
     if (this.top - height >= MARGIN) {
       return false;
     }
-    this.page = this.document.addPage(PageSizes.A4);
+    this.page = this.createPage();
     this.top = PAGE_HEIGHT - MARGIN;
     return true;
   }
@@ -56,9 +71,9 @@ export class PageWriter {
     { fontSize, isBold, hasRule }: RowStyle,
     onPageBreak?: () => void,
   ): void {
-    const font = isBold ? this.fonts.bold : this.fonts.regular;
+    const fontKey = isBold ? 'bold' : 'regular';
     const measureText = (text: string): number =>
-      fontSize * this.measureText(font, text);
+      this.fonts[fontKey].measureText(text, fontSize);
     const lineHeight = fontSize * LINE_SPACING;
     const columns = cells.map(({ text, widthRatio, align }) => {
       const width = widthRatio * CONTENT_WIDTH;
@@ -80,7 +95,13 @@ export class PageWriter {
       for (const [index, line] of lines.entries()) {
         const x = align === 'right' ? left + width - measureText(line) : left;
         const y = this.top - ROW_PADDING - fontSize - index * lineHeight;
-        this.page.drawText(line, { x, y, font, size: fontSize });
+        this.page.pushOperators(
+          beginText(),
+          setFontAndSize(fontKey, fontSize),
+          moveText(x, y),
+          showText(this.fonts[fontKey].encodeText(line)),
+          endText(),
+        );
       }
       left += width;
     }
@@ -96,31 +117,26 @@ export class PageWriter {
       page.drawText(`${index + 1} / ${pages.length}`, {
         x: MARGIN,
         y: MARGIN / 2,
-        font: this.fonts.regular,
+        font: this.fonts.regular.font,
         size: PAGE_NUMBER_SIZE,
       }),
     );
   }
 
-  /** Returns the width at size 1. Shaping a whole text for each candidate line is slow. */
-  private measureText(font: PDFFont, text: string): number {
-    let textWidth = 0;
-    for (const character of text) {
-      const key = font.name + character;
-      const width =
-        this.characterWidths.get(key) ?? font.widthOfTextAtSize(character, 1);
-      this.characterWidths.set(key, width);
-      textWidth += width;
+  private createPage(): PDFPage {
+    const page = this.document.addPage(PageSizes.A4);
+    for (const [fontKey, { font }] of Object.entries(this.fonts)) {
+      page.node.setFontDictionary(PDFName.of(fontKey), font.ref);
     }
-    return textWidth;
+    page.pushOperators(setLineWidth(0.5), setStrokingGrayscaleColor(0.8));
+    return page;
   }
 
   private drawRule(): void {
-    this.page.drawLine({
-      start: { x: MARGIN, y: this.top },
-      end: { x: PAGE_WIDTH - MARGIN, y: this.top },
-      thickness: 0.5,
-      color: grayscale(0.8),
-    });
+    this.page.pushOperators(
+      moveTo(MARGIN, this.top),
+      lineTo(PAGE_WIDTH - MARGIN, this.top),
+      stroke(),
+    );
   }
 }

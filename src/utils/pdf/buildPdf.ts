@@ -1,7 +1,7 @@
 import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument } from 'pdf-lib';
-import type { PDFFont } from 'pdf-lib';
 import type { Documents, FontName } from '../../services/Documents';
+import { CachedFont } from './CachedFont';
 import { PageWriter } from './PageWriter';
 import type { Cell, RowStyle } from './PageWriter';
 
@@ -28,6 +28,9 @@ export interface PdfContent {
 const BLOCK_GAP = 12;
 /** Keeps a heading or a table's titles on the same page as what follows. */
 const MIN_BLOCK_HEIGHT = 70;
+// A year's receipts book has hundreds of pages. Yielding this often keeps the screen responsive.
+const ROWS_PER_TICK = 100;
+const OBJECTS_PER_TICK = 5;
 
 const FONT_OPTIONS = {
   // pdf-lib's subset of Inter loses glyphs.
@@ -45,10 +48,10 @@ const TEXT_STYLES = {
   tableTotal: { fontSize: 10, isBold: true },
 } satisfies Record<string, RowStyle>;
 
-function drawTable(
+async function drawTable(
   writer: PageWriter,
   { columns, rows, totalRow }: PdfTable,
-): void {
+): Promise<void> {
   const totalWidth = columns.reduce((sum, column) => sum + column.width, 0);
   const toCells = (texts: string[]): Cell[] =>
     columns.map(({ width, align }, index) => ({
@@ -63,15 +66,18 @@ function drawTable(
     );
 
   drawTitles();
-  rows.forEach(row =>
-    writer.drawRow(toCells(row), TEXT_STYLES.tableRow, drawTitles),
-  );
+  for (const [index, row] of rows.entries()) {
+    writer.drawRow(toCells(row), TEXT_STYLES.tableRow, drawTitles);
+    if ((index + 1) % ROWS_PER_TICK === 0) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    }
+  }
   if (totalRow) {
     writer.drawRow(toCells(totalRow), TEXT_STYLES.tableTotal);
   }
 }
 
-function drawBlock(writer: PageWriter, block: PdfBlock): void {
+async function drawBlock(writer: PageWriter, block: PdfBlock): Promise<void> {
   const drawTexts = (texts: string[], style: RowStyle): void =>
     writer.drawRow(
       texts.map(text => ({ text, widthRatio: 1 / texts.length })),
@@ -80,7 +86,7 @@ function drawBlock(writer: PageWriter, block: PdfBlock): void {
 
   writer.reserveSpace(MIN_BLOCK_HEIGHT);
   if (block.type === 'table') {
-    drawTable(writer, block);
+    await drawTable(writer, block);
   } else if (block.type === 'columns') {
     drawTexts(
       block.columns.map(column => column.title),
@@ -107,14 +113,21 @@ export async function buildPdf(
   document.registerFontkit(fontkit);
   document.setTitle(content.title);
   document.setCreator('Chevet');
-  const embedFont = async (fontName: FontName): Promise<PDFFont> =>
-    document.embedFont(await documents.readFont(fontName), FONT_OPTIONS);
+  const embedFont = async (fontName: FontName): Promise<CachedFont> =>
+    new CachedFont(
+      await document.embedFont(
+        await documents.readFont(fontName),
+        FONT_OPTIONS,
+      ),
+    );
 
   const writer = new PageWriter(document, {
     regular: await embedFont('Inter-Regular'),
     bold: await embedFont('Inter-Bold'),
   });
-  content.blocks.forEach(block => drawBlock(writer, block));
+  for (const block of content.blocks) {
+    await drawBlock(writer, block);
+  }
   writer.drawPageNumbers();
-  return document.save();
+  return document.save({ objectsPerTick: OBJECTS_PER_TICK });
 }
