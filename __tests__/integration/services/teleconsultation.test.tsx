@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPatient } from '../../../dev/factories/patients';
+import { buildTreatment } from '../../../dev/factories/visits';
 import { setFakeTime } from '../../../dev/fakes/createFakeClock';
 import { setServiceActive } from '../../../src/actions/optionalServices/setServiceActive';
 import { createPatient } from '../../../src/actions/patients/createPatient';
@@ -9,6 +10,7 @@ import { moveVisit } from '../../../src/actions/visits/moveVisit';
 import { validateAsPlanned } from '../../../src/actions/visits/validateAsPlanned';
 import { findProfile } from '../../../src/database/repositories/profiles';
 import { listUpcomingAlerts } from '../../../src/database/repositories/reminders';
+import { getRoundEntry } from '../../../src/database/repositories/round';
 import { getTeleconsultationEntry } from '../../../src/database/repositories/teleconsultations';
 import { insertRecords } from '../../../src/database/writeRecords';
 import { sumAmounts } from '../../../src/domain/claims/balances';
@@ -153,16 +155,7 @@ test('summarizes vitals and treatments for sharing', async () => {
     'teleconsultation_at_home',
     {
       prescription: {
-        treatments: [
-          {
-            id: createId(),
-            drug: 'Lovenox',
-            dose: '4000 UI',
-            schedule: '',
-            times: [],
-            endOn: '2027-01-17',
-          },
-        ],
+        treatments: [buildTreatment()],
       },
     },
   );
@@ -245,3 +238,14 @@ test.each(['teleconsultation_at_home', 'teleconsultation_with_care'])(
     ]);
   },
 );
+
+test('a teleconsultation on its own has no treatment to give', async () => {
+  const { app, visitId } = await openPlannedTeleconsultation(
+    'teleconsultation_at_home',
+    { prescription: { treatments: [buildTreatment()] } },
+  );
+
+  const entry = await getRoundEntry(app.runtime.database.reader, visitId);
+
+  expect(entry.dueTreatments).toEqual([]);
+});

@@ -8,9 +8,9 @@ import type { AccountingText } from './describeSummary';
 import { formatPeriod } from './formatPeriod';
 
 const BOOK_COLUMNS = [
-  { name: 'date', width: 4 },
+  { name: 'date', width: 5 },
   { name: 'invoice', width: 3 },
-  { name: 'payer', width: 6 },
+  { name: 'payer', width: 5 },
   { name: 'method', width: 4 },
   { name: 'reference', width: 6 },
   { name: 'remark', width: 5 },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { listVisitsPlannedOn } from '../../database/repositories/round';
 import { getDatePart, getTimePart, joinDateAndTime } from '../../domain/dates';
 import type { LocalDateTime } from '../../domain/dates';
-import { isTeleconsultationAct } from '../../domain/teleconsultation/teleconsultationActs';
+import { isLoneTeleconsultation } from '../../domain/teleconsultation/teleconsultationActs';
 import type {
   TeleconsultationFormInput,
   TeleconsultationPlan,
@@ -34,10 +34,7 @@ export function ScheduleFields({
   const date = getDatePart(plannedAt);
   const careVisits = (
     useQuery(listVisitsPlannedOn, date, patientId).data ?? []
-  ).filter(
-    visit =>
-      isVisitOpen(visit) && !visit.plannedActs.every(isTeleconsultationAct),
-  );
+  ).filter(visit => isVisitOpen(visit) && !isLoneTeleconsultation(visit));
 
   function setPlannedAt(value: LocalDateTime): void {
     form.setValue('plannedAt', value, { shouldDirty: true });

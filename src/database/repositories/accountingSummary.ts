@@ -10,6 +10,7 @@ import { sumAmounts } from '../../domain/claims/balances';
 import { sumBy } from '../../domain/sumBy';
 import type { Reader, Tables } from '../schema';
 import { sumExpensesByCategory } from './expenses';
+import { trackTotalSources } from './trackTotalSources';
 
 export interface AccountingSummary {
   period: AccountingPeriod;
@@ -40,17 +41,11 @@ function listReceiptTotals(
   reader: Reader,
   period: AccountingPeriod,
 ): Promise<Tables['receiptTotal'][]> {
-  return (
-    reader
-      // Never evaluated. It makes a watched query depend on the tables whose triggers write the totals.
-      .with('source', database =>
-        database.selectFrom(['invoice', 'payment']).select('invoice.id'),
-      )
-      .selectFrom('receiptTotal')
-      .selectAll()
-      .where(({ between }) => between('month', ...getPeriodBounds(period)))
-      .execute()
-  );
+  return trackTotalSources(reader)
+    .selectFrom('receiptTotal')
+    .selectAll()
+    .where(({ between }) => between('month', ...getPeriodBounds(period)))
+    .execute();
 }
 
 function listBillingTotals(

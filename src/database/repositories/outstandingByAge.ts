@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { addLocalDays } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
 import type { Reader } from '../schema';
+import { trackTotalSources } from './trackTotalSources';
 
 const AGE_BANDS = ['upTo30', 'upTo60', 'upTo90', 'over90'] as const;
 const DAYS_PER_BAND = 30;
@@ -19,11 +20,7 @@ export async function sumOutstandingByAge(
   const [first, second, third] = [1, 2, 3].map(count =>
     addLocalDays(today, -count * DAYS_PER_BAND),
   );
-  const rows = await reader
-    // Never evaluated. It makes a watched query depend on the tables whose triggers write unpaidInvoice.
-    .with('source', database =>
-      database.selectFrom(['invoice', 'payment']).select('invoice.id'),
-    )
+  const rows = await trackTotalSources(reader)
     .selectFrom('unpaidInvoice')
     .select(({ fn }) => [
       sql<number>`(careDate < ${first}) + (careDate < ${second}) + (careDate < ${third})`.as(

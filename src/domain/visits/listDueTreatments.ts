@@ -2,6 +2,7 @@ import type { Prescription, Treatment, Visit } from '../../api/schema';
 import { countMinutesBetween, getDatePart, joinDateAndTime } from '../dates';
 import type { LocalDate, LocalDateTime } from '../dates';
 import { findSuspension } from '../scheduling/carePeriod';
+import { isLoneTeleconsultation } from '../teleconsultation/teleconsultationActs';
 
 type VisitSlot = Pick<Visit, 'id' | 'slotAt' | 'plannedAt'>;
 
@@ -43,14 +44,21 @@ export function listCurrentTreatments(
 /**
  * A treatment without times is due at every visit. Otherwise each dose is due at the
  * nearest of sameDayVisits, the patient's visits of that day, so that none is left out.
+ * A visit made only for a teleconsultation takes no dose.
  */
 export function listDueTreatments(
-  visit: VisitSlot,
-  sameDayVisits: VisitSlot[],
+  visit: Visit,
+  sameDayVisits: Visit[],
   prescriptions: Prescription[],
 ): Treatment[] {
+  if (isLoneTeleconsultation(visit)) {
+    return [];
+  }
   const date = getDatePart(visit.plannedAt);
-  const candidates = [visit, ...sameDayVisits];
+  const candidates = [
+    visit,
+    ...sameDayVisits.filter(other => !isLoneTeleconsultation(other)),
+  ];
   return prescriptions
     .flatMap(prescription => listCurrentTreatments(prescription, date))
     .filter(

@@ -9,10 +9,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { AppointmentCard } from '../../components/teleconsultation/AppointmentCard';
 import { CancelTeleconsultationButton } from '../../components/teleconsultation/CancelTeleconsultationButton';
 import { ConsultationSteps } from '../../components/teleconsultation/ConsultationSteps';
-import { getRoundEntry } from '../../database/repositories/round';
 import { getTeleconsultationEntry } from '../../database/repositories/teleconsultations';
 import type { TeleconsultationEntry } from '../../database/repositories/teleconsultations';
-import { isTeleconsultationAct } from '../../domain/teleconsultation/teleconsultationActs';
+import { isLoneTeleconsultation } from '../../domain/teleconsultation/teleconsultationActs';
 import { isVisitOpen } from '../../domain/visits/visitState';
 import { useQuery } from '../../hooks/useQuery';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -29,15 +28,11 @@ function MainButton({
   const { t } = useTranslation('teleconsultation');
   const navigation = useNavigation<RootNavigation>();
   const { runAction } = useRuntime();
-  const dueTreatments =
-    useQuery(getRoundEntry, visit.id).data?.dueTreatments ?? [];
   const validate = useTask(async () => {
     const invoiceId = await runAction(validateAsPlanned, visit.id);
     navigation.navigate('BillReview', { invoiceId });
   });
-  return isVisitOpen(visit) &&
-    visit.plannedActs.every(isTeleconsultationAct) &&
-    dueTreatments.length === 0 ? (
+  return isVisitOpen(visit) && isLoneTeleconsultation(visit) ? (
     <Button
       label={t('detail.bill')}
       isDisabled={consentedAt === null}
