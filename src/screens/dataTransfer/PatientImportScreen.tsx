@@ -5,11 +5,12 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { MenuSection } from '../../components/MenuSection';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
 import { MAX_FILE_BYTE_COUNT } from '../../domain/patientCsv/readCsvTable';
 import { readImportFile } from '../../domain/patientCsv/readImportFile';
 import type { ImportFile } from '../../domain/patientCsv/readImportFile';
@@ -55,16 +56,18 @@ export function PatientImportScreen(): ReactElement {
         />
       }
     >
-      <MenuSection title={t('import.introTitle')}>
-        {STEPS.map(({ name, glyph }) => (
-          <ListRow
-            key={name}
-            title={t(`import.steps.${name}`)}
-            subtitle={t(`import.steps.${name}Hint`)}
-            leading={<IconCircle glyph={glyph} />}
-          />
-        ))}
-      </MenuSection>
+      <Section title={t('import.introTitle')}>
+        <Card gap="large">
+          {STEPS.map(({ name, glyph }) => (
+            <ListRow
+              key={name}
+              title={t(`import.steps.${name}`)}
+              subtitle={t(`import.steps.${name}Hint`)}
+              leading={<IconCircle glyph={glyph} />}
+            />
+          ))}
+        </Card>
+      </Section>
     </Screen>
   );
 }
