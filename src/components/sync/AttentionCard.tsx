@@ -77,38 +77,38 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactElement {
   return (
     <Card>
       <AttentionDescription item={item} />
-      <Row wrap gap="small">
-        {openRecord && (
+      {openRecord && (
+        <Button
+          isCompact
+          label={t(isConflict ? 'attention.open' : 'attention.correct')}
+          onPress={openRecord}
+        />
+      )}
+      {isConflict ? (
+        <Button
+          isCompact
+          variant="text"
+          label={t('attention.acknowledge')}
+          onPress={discard.run}
+        />
+      ) : (
+        <Row gap="small">
           <Button
             isCompact
-            label={t(isConflict ? 'attention.open' : 'attention.correct')}
-            onPress={openRecord}
-          />
-        )}
-        {isConflict ? (
-          <Button
-            isCompact
+            fill
             variant="text"
-            label={t('attention.acknowledge')}
-            onPress={discard.run}
+            label={t('attention.retry')}
+            onPress={retry.run}
           />
-        ) : (
-          <>
-            <Button
-              isCompact
-              variant="text"
-              label={t('attention.retry')}
-              onPress={retry.run}
-            />
-            <Button
-              isCompact
-              variant="text"
-              label={t('attention.discard')}
-              onPress={() => setIsConfirming(true)}
-            />
-          </>
-        )}
-      </Row>
+          <Button
+            isCompact
+            fill
+            variant="text"
+            label={t('attention.discard')}
+            onPress={() => setIsConfirming(true)}
+          />
+        </Row>
+      )}
       {isConfirming && (
         <ConfirmSheet
           isDestructive
