@@ -2,18 +2,33 @@ package records_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"chevet.fr/server/api"
+	"chevet.fr/server/internal/config"
 	"chevet.fr/server/internal/records"
 	"chevet.fr/server/internal/testphone"
 	"chevet.fr/server/internal/testserver"
 )
 
 var backedUpTables = []string{"patients", "visits", "tombstones", "version_counters", "mutation_outcomes"}
+
+// startRestorablePhone adds a gateway that has received no claim, since the restore command queries it.
+func startRestorablePhone(t *testing.T) (*testserver.Server, *testphone.Phone) {
+	t.Helper()
+	routes := http.NewServeMux()
+	routes.HandleFunc("GET /nurses/{id}/numbers", func(writer http.ResponseWriter, _ *http.Request) {
+		_, _ = writer.Write([]byte(`[]`))
+	})
+	gateway := httptest.NewServer(routes)
+	t.Cleanup(gateway.Close)
+	server := testserver.Start(t, config.Environment{"GATEWAY_URL": gateway.URL})
+	return server, testphone.New(server.SignUpNurse(t))
+}
 
 func createBackup(t *testing.T, server *testserver.Server) {
 	t.Helper()
@@ -60,7 +75,7 @@ func startSecondPhone(t *testing.T, phone *testphone.Phone) *testphone.Phone {
 }
 
 func TestCursorFromBeforeARestoreAppliesNoMutation(t *testing.T) {
-	server, phone := startPhone(t)
+	server, phone := startRestorablePhone(t)
 	patient := createPatient(t, phone)
 	createBackup(t, server)
 	restoreBackup(t, server)
@@ -72,7 +87,7 @@ func TestCursorFromBeforeARestoreAppliesNoMutation(t *testing.T) {
 }
 
 func TestBackupLoadedWithoutTheRestoreCommandIsReported(t *testing.T) {
-	server, phone := startPhone(t)
+	server, phone := startRestorablePhone(t)
 	createBackup(t, server)
 	createPatient(t, phone)
 	loadBackup(t, server)
@@ -81,13 +96,13 @@ func TestBackupLoadedWithoutTheRestoreCommandIsReported(t *testing.T) {
 }
 
 func TestOfferWithoutARestoreIsRefused(t *testing.T) {
-	_, phone := startPhone(t)
+	_, phone := startRestorablePhone(t)
 
 	assert.Equal(t, "not_restored", postOffer(t, phone, createPatient(t, phone)).GetError(t).Code)
 }
 
 func TestOlderOfferDoesNotReplaceANewerOne(t *testing.T) {
-	server, phone := startPhone(t)
+	server, phone := startRestorablePhone(t)
 	patient := createPatient(t, phone)
 	createBackup(t, server)
 	phone.Synchronize(t, patient.Update(records.Fields{"address": "older"}))
@@ -102,7 +117,7 @@ func TestOlderOfferDoesNotReplaceANewerOne(t *testing.T) {
 }
 
 func TestOfferKeepsTheFieldsEditedSinceTheRestore(t *testing.T) {
-	server, phone := startPhone(t)
+	server, phone := startRestorablePhone(t)
 	patient := createPatient(t, phone)
 	createBackup(t, server)
 	phone.Synchronize(t, patient.Update(records.Fields{"address": "before the restore"}))
@@ -116,7 +131,7 @@ func TestOfferKeepsTheFieldsEditedSinceTheRestore(t *testing.T) {
 }
 
 func TestOfferedDeletionRemovesARestoredPatient(t *testing.T) {
-	server, phone := startPhone(t)
+	server, phone := startRestorablePhone(t)
 	patient := createPatient(t, phone)
 	createBackup(t, server)
 	phone.Synchronize(t, patient.Delete())
@@ -128,7 +143,7 @@ func TestOfferedDeletionRemovesARestoredPatient(t *testing.T) {
 }
 
 func TestStaleOfferDoesNotBringBackADeletedVisit(t *testing.T) {
-	server, phone := startPhone(t)
+	server, phone := startRestorablePhone(t)
 	visit := testphone.BuildRecord(t, api.EntityNameVisit, records.Fields{"patientId": createPatient(t, phone).ID})
 	phone.Synchronize(t, visit.Create())
 	startSecondPhone(t, phone).Synchronize(t, visit.Delete())
@@ -141,7 +156,7 @@ func TestStaleOfferDoesNotBringBackADeletedVisit(t *testing.T) {
 }
 
 func TestOfferedValidationOutlivesADeletionSinceTheRestore(t *testing.T) {
-	server, phone := startPhone(t)
+	server, phone := startRestorablePhone(t)
 	visit := testphone.BuildRecord(t, api.EntityNameVisit, records.Fields{"patientId": createPatient(t, phone).ID})
 	phone.Synchronize(t, visit.Create())
 	createBackup(t, server)

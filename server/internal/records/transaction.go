@@ -32,13 +32,13 @@ type Transaction struct {
 	store    *Store
 	database *gorm.DB
 	// counter is the state at the start of the transaction; version is the last one assigned.
-	counter         versionCounter
-	version         int64
-	states          map[Key]recordState
-	bufferedWrites  map[Key]bufferedWrite
+	counter          versionCounter
+	version          int64
+	states           map[Key]recordState
+	bufferedWrites   map[Key]bufferedWrite
 	bufferedOutcomes []mutationOutcome
-	writtenEntities map[api.EntityName]bool
-	commitCallbacks []func(context.Context)
+	writtenEntities  map[api.EntityName]bool
+	commitCallbacks  []func(context.Context)
 }
 
 func newTransaction(store *Store, database *gorm.DB, nurseID uuid.UUID, counter versionCounter) *Transaction {
