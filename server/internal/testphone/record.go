@@ -109,7 +109,7 @@ func buildValue(schema *openapi3.Schema) any {
 }
 
 // patternSamples holds a match for each pattern of the OpenAPI file.
-var patternSamples = []string{"Gleizé", "248036912304549", "016910000", "10003456789", "69400", "09:00"}
+var patternSamples = []string{"Gleizé", "69400", "09:00", "016910000", "10003456789", "248036912304549"}
 
 func buildString(schema *openapi3.Schema) string {
 	switch schema.Format {
@@ -122,6 +122,9 @@ func buildString(schema *openapi3.Schema) string {
 	case "date-time":
 		return Today + "T08:00:00.250Z"
 	default:
-		return patternSamples[slices.IndexFunc(patternSamples, regexp.MustCompile(schema.Pattern).MatchString)]
+		pattern := regexp.MustCompile(schema.Pattern)
+		return patternSamples[slices.IndexFunc(patternSamples, func(sample string) bool {
+			return pattern.MatchString(sample) && uint64(len([]rune(sample))) >= schema.MinLength
+		})]
 	}
 }
