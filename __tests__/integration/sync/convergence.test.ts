@@ -31,7 +31,7 @@ async function expectConverged(server) {
 }
 
 function expectNoValidatedVisitLost(server) {
-  for (const visitId of simulation.listValidatedVisitIds()) {
+  for (const visitId of simulation.validationTracker.listValidatedVisitIds()) {
     expect(server.visit[visitId]?.status).toBe('validated');
   }
   for (const visit of Object.values(server.visit)) {

@@ -1,17 +1,17 @@
 import { setFakeTime } from '../../../../dev/fakes/createFakeClock';
-import { createNetworkError } from '../../../../dev/fakes/createFakeTransport';
 import { createNodePhone } from '../../../../dev/node/createNodePhone';
 import type { TestNurse } from '../../../../dev/node/signUpNurse';
 import type { HeadlessApp } from '../../../../dev/node/startHeadlessApp';
-import { isNetworkFailure } from '../../../../src/api/apiErrors';
 import { RecordNotFoundError } from '../../../../src/database/readRecords';
 import { UserFacingError } from '../../../../src/localization/Message';
 import { createRuntime } from '../../../../src/runtime/createRuntime';
 import { signIn } from '../../../../src/runtime/session';
 import { loadSyncCursor } from '../../../../src/sync/syncCursor';
 import { listPhoneRecords } from '../snapshots';
+import { FaultyNetwork } from './FaultyNetwork';
 import { PHONE_COUNT } from './generateSteps';
 import { addPatient, OPERATIONS } from './operations';
+import { ValidationTracker } from './ValidationTracker';
 
 /** The phone reports no network while its transport works, so it syncs only when a step says so. */
 async function startSteppedApp(
@@ -28,13 +28,22 @@ async function startSteppedApp(
   return { device, services, runtime };
 }
 
-async function readValidations(app: HeadlessApp) {
-  const visits = await listPhoneRecords(app, 'visit');
-  return new Map(
-    visits
-      .filter(visit => visit.status === 'validated')
-      .map(visit => [visit.id, visit.validatedAt]),
-  );
+/** The cycle ends after a page has committed and before its cursor is written. */
+async function interruptSync({ services, runtime }: HeadlessApp) {
+  const { setItem } = services.keyValueStorage;
+  services.keyValueStorage.setItem = () =>
+    Promise.reject(new Error('the app was killed'));
+  await expect(runtime.sync.synchronize()).rejects.toThrow('was killed');
+  services.keyValueStorage.setItem = setItem;
+}
+
+/** The app may refuse an action, which then changes nothing. */
+function ignoreRefusal(error: unknown) {
+  if (!(
+    error instanceof UserFacingError || error instanceof RecordNotFoundError
+  )) {
+    throw error;
+  }
 }
 
 /** Ids are random, so targets are ordered by their content for a seed to repeat. */
@@ -50,9 +59,8 @@ const getSortKey = record =>
 /** One nurse's phones, running real actions over a faulty network. */
 export class Simulation {
   apps: HeadlessApp[] = [];
-  /** For each visit, the validations that the nurse has not undone or deleted. */
-  private standingValidations = new Map<string, Set<string>>();
-  private delayedRequests: (() => Promise<unknown>)[] = [];
+  validationTracker = new ValidationTracker();
+  private network = new FaultyNetwork();
 
   async start(nurse: TestNurse) {
     // Hashing the password once per phone would be a large part of a run.
@@ -74,13 +82,18 @@ export class Simulation {
     );
   }
 
-  async runStep({ type, phoneIndex, action, fault }) {
+  async runStep({ type, phoneIndex, action, faults, isDuringSync }) {
     const app = this.apps[phoneIndex];
     if (type === 'act') {
       await this.runAction(action);
     } else if (type === 'sync') {
-      await this.synchronizeWithFault(app, fault, action);
+      await this.network.synchronizeApp(app, faults, () =>
+        this.runAction(action),
+      );
     } else {
+      if (isDuringSync) {
+        await interruptSync(app);
+      }
       await app.runtime.close();
       app.runtime = await createRuntime(app.services);
     }
@@ -88,17 +101,11 @@ export class Simulation {
 
   /** Syncs without faults until a whole round changes nothing on any phone. */
   async settle() {
-    await this.deliverDelayedRequests();
+    await this.network.deliverDelayedRequests();
     let cursors;
     do {
       cursors = await this.synchronizeAll();
     } while (new Set(cursors).size > 1);
-  }
-
-  listValidatedVisitIds() {
-    return [...this.standingValidations]
-      .filter(([, validations]) => validations.size > 0)
-      .map(([visitId]) => visitId);
   }
 
   private async synchronizeAll() {
@@ -121,74 +128,11 @@ export class Simulation {
     if (candidates.length === 0) {
       return;
     }
-    const validationsBefore = await readValidations(app);
-    try {
-      await app.runtime.runAction(
-        run,
-        candidates[choice % candidates.length],
-        choice,
-        candidates,
-      );
-    } catch (error) {
-      // The app may refuse an action, which then changes nothing.
-      if (!(
-        error instanceof UserFacingError || error instanceof RecordNotFoundError
-      )) {
-        throw error;
-      }
-    }
-    this.trackValidations(validationsBefore, await readValidations(app));
-  }
-
-  private trackValidations(before, after) {
-    for (const [visitId, validatedAt] of after) {
-      if (!before.has(visitId)) {
-        const validations = this.standingValidations.get(visitId) ?? new Set();
-        this.standingValidations.set(visitId, validations.add(validatedAt));
-      }
-    }
-    for (const [visitId, validatedAt] of before) {
-      const validations = this.standingValidations.get(visitId);
-      // A validatedAt that no phone wrote stands for several merged validations.
-      if (!after.has(visitId) && !validations.delete(validatedAt)) {
-        validations.clear();
-      }
-    }
-  }
-
-  private async deliverDelayedRequests() {
-    for (const forwardRequest of this.delayedRequests.splice(0)) {
-      await forwardRequest();
-    }
-  }
-
-  /** The fault strikes the first request of the cycle. */
-  private async synchronizeWithFault(app: HeadlessApp, fault, action) {
-    const { transport } = app.services;
-    transport.interceptRequests(async (request, forwardRequest) => {
-      transport.interceptRequests(null);
-      if (fault === 'delayRequest') {
-        // The request outlives the app, as it does in a congested network.
-        request.signal = undefined;
-        this.delayedRequests.push(forwardRequest);
-      }
-      if (fault === 'dropReply' || fault === 'repeatRequest') {
-        await forwardRequest();
-      }
-      if (['dropRequest', 'dropReply', 'delayRequest'].includes(fault)) {
-        throw createNetworkError(request);
-      }
-      const response = await forwardRequest();
-      if (fault === 'delayReply') {
-        await this.runAction(action);
-        await this.deliverDelayedRequests();
-      }
-      return response;
-    });
-    await app.runtime.sync.synchronize().catch(error => {
-      if (!isNetworkFailure(error)) {
-        throw error;
-      }
-    });
+    const target = candidates[choice % candidates.length];
+    await this.validationTracker.trackAction(app, () =>
+      app.runtime
+        .runAction(run, target, choice, candidates)
+        .catch(ignoreRefusal),
+    );
   }
 }

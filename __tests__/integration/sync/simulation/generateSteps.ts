@@ -3,6 +3,8 @@ import { OPERATIONS } from './operations';
 
 export const PHONE_COUNT = 3;
 const STEP_COUNT = 50;
+/** Enough for a push, a send and the pull of its status. */
+const FAULTS_PER_CYCLE = 3;
 
 const phoneIndex = fc.nat(PHONE_COUNT - 1);
 const operationNames = Object.entries(OPERATIONS).flatMap(([name, operation]) =>
@@ -31,13 +33,20 @@ const step = fc.oneof(
     arbitrary: fc.record({
       type: fc.constant('sync'),
       phoneIndex,
-      fault,
+      faults: fc.array(fault, {
+        minLength: FAULTS_PER_CYCLE,
+        maxLength: FAULTS_PER_CYCLE,
+      }),
       action,
     }),
   },
   {
     weight: 1,
-    arbitrary: fc.record({ type: fc.constant('restart'), phoneIndex }),
+    arbitrary: fc.record({
+      type: fc.constant('restart'),
+      phoneIndex,
+      isDuringSync: fc.boolean(),
+    }),
   },
 );
 
