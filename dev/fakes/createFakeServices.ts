@@ -5,6 +5,7 @@ import { createFakeClock } from './createFakeClock';
 import { createFakeDocuments } from './createFakeDocuments';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePhotoStorage } from './createFakePhotoStorage';
+import type { FakePhotoStorage } from './createFakePhotoStorage';
 import { createFakeSpeechToText } from './createFakeSpeechToText';
 import { createFakeTransport } from './createFakeTransport';
 import type { FakeTransport } from './createFakeTransport';
@@ -22,6 +23,7 @@ export interface FakeHost extends Pick<
 }
 
 export interface FakeServices extends Services {
+  photoStorage: FakePhotoStorage;
   transport: FakeTransport;
 }
 

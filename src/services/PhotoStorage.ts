@@ -2,6 +2,7 @@ export interface PhotoTransfer {
   photoId: string;
   url: string;
   headers: Record<string, string>;
+  signal: AbortSignal;
 }
 
 /** Prescription photos in the app's private files. */
@@ -10,7 +11,6 @@ export interface PhotoStorage {
   savePhoto(photoId: string, temporaryUri: string): Promise<void>;
   /** Returns a URI that Image can display, or null if the photo is not on this phone. */
   findPhotoUri(photoId: string): Promise<string | null>;
-  listPhotoIds(): Promise<string[]>;
   deletePhoto(photoId: string): Promise<void>;
   deleteAllPhotos(): Promise<void>;
   /** PUTs the photo as the multipart field `file`. Returns the HTTP status; rejects on a network failure. */

@@ -10,7 +10,11 @@ export interface SyncContext {
   database: LocalDatabase;
   api: AxiosInstance;
   authStore: AuthStore;
-  sync: { store: SyncStore };
+  sync: {
+    store: SyncStore;
+    /** Aborts when the engine stops. Requests made with api get it by default. */
+    stopSignal: AbortSignal;
+  };
 }
 
 /** One exchange with the server in a sync cycle. A step that rejects is retried with backoff. */

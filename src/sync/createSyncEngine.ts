@@ -13,6 +13,7 @@ const POLL_INTERVAL_MS = 5 * 60_000;
 
 export interface SyncEngine {
   store: SyncStore;
+  stopSignal: AbortSignal;
   /** Resolves after a whole cycle that started after this call; rejects if that cycle fails. */
   synchronize(): Promise<void>;
   /** Starts a cycle in the background, unless the phone is offline. */
@@ -27,10 +28,11 @@ export function createSyncEngine(
 ): SyncEngine {
   const { api, authStore, services } = dependencies;
   const store = createSyncStore();
-  const context = { ...dependencies, sync: { store } };
   const abortController = new AbortController();
+  const stopSignal = abortController.signal;
+  const context = { ...dependencies, sync: { store, stopSignal } };
   const canRun = (): boolean =>
-    !abortController.signal.aborted && authStore.getState().session !== null;
+    !stopSignal.aborted && authStore.getState().session !== null;
   const { runSteps, markDue } = createStepRunner(context, SYNC_STEPS, canRun);
   const cycles = serializeRuns(runCycle);
   const nextCycleTimer = createTimer(requestSync);
@@ -65,7 +67,7 @@ export function createSyncEngine(
   }
 
   const abortInterceptorId = api.interceptors.request.use(request => {
-    request.signal ??= abortController.signal;
+    request.signal ??= stopSignal;
     return request;
   });
   const checkpointLoad = loadCheckpoint(context).then(
@@ -76,6 +78,7 @@ export function createSyncEngine(
 
   return {
     store,
+    stopSignal,
     synchronize: cycles.run,
     requestSync,
     async stop() {

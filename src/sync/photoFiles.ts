@@ -7,7 +7,7 @@ import type { SyncContext } from './SyncStep';
 
 export type PhotoContext = Pick<
   SyncContext,
-  'services' | 'database' | 'authStore'
+  'services' | 'database' | 'authStore' | 'sync'
 >;
 
 export function isSignedIn({ authStore }: PhotoContext): boolean {
@@ -15,7 +15,7 @@ export function isSignedIn({ authStore }: PhotoContext): boolean {
 }
 
 export function createPhotoTransfer(
-  { services, authStore }: PhotoContext,
+  { services, authStore, sync }: PhotoContext,
   { prescriptionId, photoId }: PhotoReference,
 ): PhotoTransfer {
   return {
@@ -26,6 +26,7 @@ export function createPhotoTransfer(
         authStore.getState().session?.token ?? '',
       ),
     },
+    signal: sync.stopSignal,
   };
 }
 

@@ -5,6 +5,7 @@ import samplePhoto from '../../../dev/fakes/samplePhoto.json';
 import { signUpNurse } from '../../../dev/node/signUpNurse';
 import { waitUntil } from '../../../dev/stack/waitUntil';
 import { createPatient } from '../../../src/actions/patients/createPatient';
+import { updatePrescription } from '../../../src/actions/prescriptions/updatePrescription';
 import { storeCapturedPhoto } from '../../../src/sync/photoFiles';
 import { getDatabaseId } from '../../../src/sync/syncCursor';
 import { createNetworkError } from '../../../dev/fakes/createFakeTransport';
@@ -12,6 +13,8 @@ import { signOut } from '../../../src/runtime/signOut';
 import { openApp, showScreens } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import { tapButton, tapTab } from '../harness/gestures';
+import { startUnresponsiveServer } from '../harness/startUnresponsiveServer';
+import { arrangePrescription } from '../patients/patientSteps';
 import {
   listServerPatients,
   openSettingsEntry,
@@ -98,6 +101,24 @@ test('an offline sign-out erases the token, cursor, photos and notifications', a
   expect(await services.keyValueStorage.getItem(cursorKey)).toBeNull();
   expect(await services.photoStorage.listPhotoIds()).toEqual([]);
   expect(device.getState().scheduledNotifications).toEqual([]);
+});
+
+test('a sign-out does not wait for a photo upload that gets no answer', async () => {
+  const { app, prescription } = await arrangePrescription(backend);
+  const { photoStorage } = app.services;
+  const { uploadPhoto } = photoStorage;
+  const { server, url } = await startUnresponsiveServer();
+  photoStorage.uploadPhoto = transfer => uploadPhoto({ ...transfer, url });
+  const connection = once(server, 'connection');
+  await app.runtime.runAction(updatePrescription, prescription.id, {
+    photoIds: [await storeCapturedPhoto(app.runtime, samplePhoto.dataUri)],
+  });
+  await connection;
+
+  await signOut(app.runtime);
+  server.close();
+
+  expect(await photoStorage.listPhotoIds()).toEqual([]);
 });
 
 test('a sign-out revokes the token', async () => {

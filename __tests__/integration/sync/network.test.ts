@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { AxiosError } from 'axios';
 import { buildPatient } from '../../../dev/factories/patients';
 import { waitUntil } from '../../../dev/stack/waitUntil';
@@ -12,6 +10,7 @@ import { storeCapturedPhoto } from '../../../src/sync/photoFiles';
 import { loadSyncCursor } from '../../../src/sync/syncCursor';
 import { openApp } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
+import { startUnresponsiveServer } from '../harness/startUnresponsiveServer';
 import {
   addRecords,
   interceptNextPush,
@@ -140,12 +139,9 @@ test('scenario 9: retries a failed push unprompted', async () => {
 
 test('scenario 10: times out on a server that never answers, and is up to date only after the retry', async () => {
   const { phone, patient } = await startPractice(backend);
-  const silentServer = createServer(socket => socket.unref())
-    .listen(0, '127.0.0.1')
-    .unref();
-  await once(silentServer, 'listening');
+  const unresponsive = await startUnresponsiveServer();
   interceptNextPush(phone, (request, forwardRequest) => {
-    request.baseURL = `http://127.0.0.1:${silentServer.address().port}`;
+    request.baseURL = unresponsive.url;
     request.timeout /= 100;
     return forwardRequest();
   });
@@ -163,7 +159,7 @@ test('scenario 10: times out on a server that never answers, and is up to date o
   });
   await waitUntilSent(phone);
   await waitUntil('the cycle has ended', () => !store.getState().isSyncing);
-  silentServer.close();
+  unresponsive.server.close();
 
   expect(statuses).toEqual(['upToDate', 'waiting', 'failed', 'upToDate']);
 });

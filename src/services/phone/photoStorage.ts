@@ -1,4 +1,4 @@
-import { exists, moveFile, readdir } from '@dr.pogodin/react-native-fs';
+import { exists, moveFile } from '@dr.pogodin/react-native-fs';
 import axios from 'axios';
 import type { PhotoStorage } from '../PhotoStorage';
 import {
@@ -44,30 +44,28 @@ export const photoStorage: PhotoStorage = {
     return (await exists(path)) ? convertPathToUri(path) : null;
   },
 
-  async listPhotoIds() {
-    const fileNames = (await exists(DIRECTORY)) ? await readdir(DIRECTORY) : [];
-    return fileNames
-      .filter(name => name.endsWith(EXTENSION))
-      .map(name => name.slice(0, -EXTENSION.length));
-  },
-
   deletePhoto: photoId => deleteIfExists(getPhotoPath(photoId)),
 
   deleteAllPhotos: () => deleteIfExists(DIRECTORY),
 
-  async uploadPhoto({ photoId, url, headers }) {
+  async uploadPhoto({ photoId, url, headers, signal }) {
     const file = {
       uri: convertPathToUri(getPhotoPath(photoId)),
       name: `photo${EXTENSION}`,
       type: 'image/jpeg',
     };
-    const { status } = await httpClient.putForm(url, { file }, { headers });
+    const { status } = await httpClient.putForm(
+      url,
+      { file },
+      { headers, signal },
+    );
     return status;
   },
 
-  async downloadPhoto({ photoId, url, headers }) {
+  async downloadPhoto({ photoId, url, headers, signal }) {
     const { status, data } = await httpClient.get<ArrayBuffer>(url, {
       headers,
+      signal,
       responseType: 'arraybuffer',
     });
     if (status === 200) {
