@@ -5,6 +5,7 @@ import { reconcileDrafts } from './reconcileDrafts';
 import { reconcileVisitPlans } from './reconcileVisitPlans';
 import { refreshTariffs } from './refreshTariffs';
 import { sendInvoices } from './sendInvoices';
+import { refreshWebinarReminders } from './support/downloadContent';
 import { refreshTickets } from './support/refreshTickets';
 import { sendSupportItems } from './support/sendSupportItems';
 import type { SyncStep } from './SyncStep';
@@ -30,6 +31,7 @@ export const SYNC_STEPS: RegisteredStep[] = [
     run: refreshTickets,
     schedule: { intervalMs: 5 * MINUTE_MS, topic: 'support' },
   },
+  { run: refreshWebinarReminders, schedule: { intervalMs: 60 * MINUTE_MS } },
   { run: transferPhotos },
   { run: pullHistory },
 ];

@@ -1,3 +1,4 @@
+import { setFakeTime } from '../../../dev/fakes/createFakeClock';
 import { createAgent } from '../../../dev/node/createAgent';
 import { signUpNurse } from '../../../dev/node/signUpNurse';
 import { seedContent } from '../../../dev/seed/seedContent';
@@ -82,6 +83,29 @@ test('moves the reminder of a rescheduled webinar', async () => {
 
   expect((await findReminder(app, webinar)).dueAt).toBe('2027-01-20T13:45');
 });
+
+test.each([
+  ['Discover is refreshed', () => refreshCache('all')],
+  [
+    'the app synchronizes the next day',
+    () => {
+      setFakeTime(app.device, '2027-01-09T09:00');
+      return app.runtime.sync.synchronize();
+    },
+  ],
+])(
+  'deletes the reminder of a withdrawn webinar when %s',
+  async (_, refresh) => {
+    const webinar = await publishWebinar('2027-01-13T13:30');
+    await refreshCache('all');
+    await app.runtime.runAction(setWebinarReminder, webinar);
+    await agent.delete(`/agent/content/${webinar.id}`);
+
+    await refresh();
+
+    expect(await findReminder(app, webinar)).toBeNull();
+  },
+);
 
 test('syncs a webinar reminder that was cancelled and set again', async () => {
   const webinar = await publishWebinar('2027-01-13T13:30');

@@ -32,8 +32,8 @@ export async function setWebinarReminder(
 }
 
 export function cancelWebinarReminder(
-  { transaction }: ActionContext,
-  webinar: Webinar,
+  { transaction }: Pick<ActionContext, 'transaction'>,
+  webinar: Pick<Webinar, 'id'>,
 ): Promise<void> {
   return deleteRecord(transaction, 'reminder', getWebinarReminderId(webinar));
 }

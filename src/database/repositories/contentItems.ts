@@ -61,3 +61,18 @@ export function listQuestions(
     .limit(limit)
     .execute();
 }
+
+/** Returns the webinars that have a pending reminder. */
+export function listRemindedWebinars(
+  reader: Reader,
+): Promise<{ id: string; cachedId: string | null }[]> {
+  return reader
+    .selectFrom('reminder')
+    .leftJoin('contentItem', 'contentItem.id', 'reminder.subjectId')
+    .select(['reminder.subjectId as id', 'contentItem.id as cachedId'])
+    .where('reminder.done', '=', 0)
+    .where('reminder.kind', '=', 'webinar')
+    .where('reminder.subjectId', 'is not', null)
+    .$narrowType<{ id: string }>()
+    .execute();
+}

@@ -12,7 +12,7 @@ export interface Webinar {
 }
 
 /** The same on each of the nurse's phones, so that she is reminded once. */
-export function getWebinarReminderId(webinar: Webinar): string {
+export function getWebinarReminderId(webinar: Pick<Webinar, 'id'>): string {
   return deriveId('reminder', 'webinar', webinar.id);
 }
 

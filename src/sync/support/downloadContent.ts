@@ -1,13 +1,19 @@
-import { rescheduleWebinarReminder } from '../../actions/discover/webinarReminders';
+import { HttpStatusCode } from 'axios';
+import {
+  cancelWebinarReminder,
+  rescheduleWebinarReminder,
+} from '../../actions/discover/webinarReminders';
 import { getHttpStatus } from '../../api/apiErrors';
 import type { ContentItem, ContentPage, QuestionPage } from '../../api/schema';
-import { findContentItem } from '../../database/repositories/contentItems';
+import {
+  findContentItem,
+  listRemindedWebinars,
+} from '../../database/repositories/contentItems';
 import type { ContentFilter } from '../../database/repositories/contentItems';
 import type { WriteTransaction } from '../../database/schema';
-import type { SyncContext } from '../SyncStep';
+import type { SyncContext, SyncStep } from '../SyncStep';
 import { storeQuestion } from './storeSupportRows';
 
-const HTTP_NOT_FOUND = 404;
 // Sort keys start with a digit.
 const MIN_SORT_KEY = '';
 const MAX_SORT_KEY = '~';
@@ -49,12 +55,45 @@ async function storeContentItem(
     .execute();
 }
 
+/** Downloads one item as a single page. A withdrawn item is removed from the cache, with its reminder. */
+export const downloadContentItem: PageDownloader<string> = async (
+  { api, database },
+  contentId,
+) => {
+  try {
+    const { data: item } = await api.get<ContentItem>(`/content/${contentId}`);
+    await database.runTransaction(transaction =>
+      storeContentItem(transaction, item),
+    );
+  } catch (error) {
+    if (getHttpStatus(error) !== HttpStatusCode.NotFound) {
+      throw error;
+    }
+    await database.runTransaction(async transaction => {
+      await transaction
+        .deleteFrom('contentItem')
+        .where('id', '=', contentId)
+        .execute();
+      await cancelWebinarReminder({ transaction }, { id: contentId });
+    });
+  }
+  return null;
+};
+
+/** Moves or deletes the reminders of webinars that changed, even if the nurse does not open Discover. */
+export const refreshWebinarReminders: SyncStep = async context => {
+  for (const { id } of await listRemindedWebinars(context.database.reader)) {
+    await downloadContentItem(context, id, null);
+  }
+};
+
 /** A page replaces the cached items in its range of sort keys, which removes withdrawn items. */
 export const downloadContentPage: PageDownloader<ContentFilter> = async (
-  { api, database },
+  context,
   filter,
   before,
 ) => {
+  const { api, database } = context;
   const kind = filter === 'all' ? null : filter;
   const { data: page } = await api.get<ContentPage>('/content', {
     params: { kind, before },
@@ -77,6 +116,12 @@ export const downloadContentPage: PageDownloader<ContentFilter> = async (
       await storeContentItem(transaction, item);
     }
   });
+  // A webinar that left the cache was withdrawn, or is on another page.
+  for (const { id, cachedId } of await listRemindedWebinars(database.reader)) {
+    if (cachedId === null) {
+      await downloadContentItem(context, id, null);
+    }
+  }
   return nextSortKey;
 };
 
@@ -106,28 +151,4 @@ export const downloadQuestionPage: PageDownloader<string> = async (
     }
   });
   return nextSortKey;
-};
-
-/** Downloads one item as a single page. A withdrawn item is removed from the cache. */
-export const downloadContentItem: PageDownloader<string> = async (
-  { api, database },
-  contentId,
-) => {
-  try {
-    const { data: item } = await api.get<ContentItem>(`/content/${contentId}`);
-    await database.runTransaction(transaction =>
-      storeContentItem(transaction, item),
-    );
-  } catch (error) {
-    if (getHttpStatus(error) !== HTTP_NOT_FOUND) {
-      throw error;
-    }
-    await database.runTransaction(transaction =>
-      transaction
-        .deleteFrom('contentItem')
-        .where('id', '=', contentId)
-        .execute(),
-    );
-  }
-  return null;
 };
