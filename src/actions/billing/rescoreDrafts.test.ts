@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { openBillingFixture } from '../../../dev/node/openBillingFixture';
 import { getRecord } from '../../database/readRecords';
 import { createId } from '../../domain/identifiers/recordIds';
+import { queueAllDrafts } from '../claims/queueAllDrafts';
 import { editBilledVisits } from './editBilledVisits';
 import { queueInvoice } from './queueInvoice';
 import { rescoreDrafts } from './rescoreDrafts';
@@ -139,6 +140,17 @@ describe('in one household', () => {
     expect(
       await fixture.checkVisit(second, { plannedAt: '2027-01-08T09:15' }),
     ).toEqual(['advisory travel_on_pending_visit']);
+  });
+
+  test('Send all keeps a draft whose trip rests on a visit that is not validated', async () => {
+    const [first, second] = await addHousehold('enema', 'enema');
+    await planAt(first, '09:00');
+    await billAt(second, '09:15');
+
+    expect(await fixture.runAction(queueAllDrafts)).toEqual({
+      queuedCount: 0,
+      blockedCount: 1,
+    });
   });
 
   test('a trip that is already queued is not billed again for a dependent patient', async () => {

@@ -5,10 +5,16 @@ import { closeEmptyDraft, isEmptyDraft } from '../billing/closeEmptyDraft';
 import { queueReviewedInvoice } from '../billing/queueInvoice';
 import { refreshDrafts } from '../billing/rescoreDrafts';
 import { reviewInvoices } from '../billing/reviewInvoice';
+import type { InvoiceReview } from '../billing/reviewInvoice';
 
 export interface QueueAllResult {
   queuedCount: number;
   blockedCount: number;
+}
+
+/** Send all shows no advisory, and sending such a draft can lose its household's trip for good. */
+function awaitsTripCarrier({ findings }: InvoiceReview): boolean {
+  return findings.some(({ code }) => code === 'travel_on_pending_visit');
 }
 
 /** Queues every draft that has no blocking error, oldest care first, and closes those that bill nothing. */
@@ -22,7 +28,9 @@ export async function queueAllDrafts(
     await listDrafts(transaction),
     toLocalDateTime(now),
   );
-  const sendableReviews = reviews.filter(review => review.canSend);
+  const sendableReviews = reviews.filter(
+    review => review.canSend && !awaitsTripCarrier(review),
+  );
   for (const review of sendableReviews) {
     await queueReviewedInvoice(context, review);
   }
