@@ -12,6 +12,7 @@ import {
 import { resumeCare } from '../../../src/actions/prescriptions/resumeCare';
 import { suspendCare } from '../../../src/actions/prescriptions/suspendCare';
 import { updatePrescription } from '../../../src/actions/prescriptions/updatePrescription';
+import { validateAsPlanned } from '../../../src/actions/visits/validateAsPlanned';
 import { getRecord } from '../../../src/database/readRecords';
 import { openApp } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
@@ -195,20 +196,53 @@ describe('two offline phones', () => {
     ).toEqual(['2027-01-08T18:00', '2027-01-09T18:00', '2027-01-10T18:00']);
   });
 
-  test('that validate a visit and change its time keep the validated visit', async () => {
-    const { phone, tablet, patient, prescription } =
-      await arrangeOfflinePhones();
-    await phone.runtime.runAction(updatePrescription, prescription.id, {
-      acts: [buildPrescribedAct({ times: ['18:00'] })],
+  describe('that validate a visit and change its time', () => {
+    async function arrangeConflict() {
+      const { phone, tablet, patient, prescription } =
+        await arrangeOfflinePhones();
+      await phone.runtime.runAction(updatePrescription, prescription.id, {
+        acts: [buildPrescribedAct({ times: ['18:00'] })],
+      });
+      await validateFirstVisit(tablet, patient);
+      return { phone, tablet, patient };
+    }
+
+    test('keep only the validated visit that day if it arrives first', async () => {
+      const { phone, tablet, patient } = await arrangeConflict();
+
+      await synchronizeInOrder(tablet, phone);
+
+      expect(await listVisits(phone, patient)).toMatchObject([
+        { plannedAt: '2027-01-08T09:00', status: 'validated' },
+        { plannedAt: '2027-01-09T18:00', status: 'planned' },
+      ]);
     });
-    await validateFirstVisit(tablet, patient);
 
-    await synchronizeInOrder(phone, tablet, phone);
+    test('keep the validated visit if it arrives last', async () => {
+      const { phone, tablet, patient } = await arrangeConflict();
 
-    const [visit] = await listVisits(phone, patient);
-    expect(visit).toMatchObject({
-      plannedAt: '2027-01-08T09:00',
-      status: 'validated',
+      await synchronizeInOrder(phone, tablet, phone);
+
+      const [visit] = await listVisits(phone, patient);
+      expect(visit).toMatchObject({
+        plannedAt: '2027-01-08T09:00',
+        status: 'validated',
+      });
+    });
+
+    test('cannot bill the act again at its new time', async () => {
+      const { phone, tablet, patient } = await arrangeConflict();
+      await synchronizeInOrder(phone, tablet, phone);
+      const [, secondVisit] = await listVisits(phone, patient);
+
+      const invoiceId = await phone.runtime.runAction(
+        validateAsPlanned,
+        secondVisit.id,
+      );
+
+      await expect(
+        phone.runtime.runAction(queueInvoice, invoiceId),
+      ).rejects.toThrow('blocked');
     });
   });
 });

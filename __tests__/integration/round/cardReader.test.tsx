@@ -3,6 +3,7 @@ import { SAMPLE_CARD_HOLDER } from '../../../dev/fakes/fakeDeviceState';
 import { registerCardReader } from '../../../src/actions/cardReader/registerCardReader';
 import { setCardMode } from '../../../src/actions/cardReader/setCardMode';
 import { queueInvoice } from '../../../src/actions/billing/queueInvoice';
+import { reportFaultyReader } from '../../../src/actions/support/reportFaultyReader';
 import { validateAsPlanned } from '../../../src/actions/visits/validateAsPlanned';
 import { getRecord } from '../../../src/database/readRecords';
 import { showScreens } from '../harness/apps';
@@ -82,6 +83,23 @@ describe('Bill review', () => {
 
     expect(await sendAndReadMode(practice)).toBe('degraded');
   });
+});
+
+test('billing goes on in degraded mode during a reader exchange', async () => {
+  const practice = await openNewPractice(backend);
+  const { runtime, services, device } = practice.app;
+  const { serial } = await services.cardReader.pairReader();
+  await runtime.runAction(registerCardReader, serial);
+  await addPatientInCare(practice.app);
+  device.setState({ readerState: 'faulty' });
+  await runtime.runAction(reportFaultyReader);
+  await runtime.sync.synchronize();
+  await showScreens(practice.app);
+
+  await tapButton(/^Done as planned/);
+  await screen.findByText('The reader is not working');
+
+  expect(await sendAndReadMode(practice)).toBe('degraded');
 });
 
 test('a read that ends after Send leaves the queued invoice unchanged', async () => {

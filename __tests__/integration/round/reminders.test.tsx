@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPrescription } from '../../../dev/factories/patients';
 import { queueInvoice } from '../../../src/actions/billing/queueInvoice';
+import { reopenInvoice } from '../../../src/actions/claims/reopenInvoice';
 import { updatePatient } from '../../../src/actions/patients/updatePatient';
 import { createPrescription } from '../../../src/actions/prescriptions/createPrescription';
 import { completeReminder } from '../../../src/actions/reminders/completeReminder';
@@ -8,6 +9,7 @@ import { createReminder } from '../../../src/actions/reminders/createReminder';
 import { validateAsPlanned } from '../../../src/actions/visits/validateAsPlanned';
 import { listDueReminders } from '../../../src/database/repositories/reminders';
 import { toInstant } from '../../../src/domain/dates';
+import { openSentClaim, waitForStatus } from '../claims/claimFixtures';
 import { openApp, showScreens } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import {
@@ -248,6 +250,21 @@ test('a rejected claim raises a reminder that opens it', async () => {
   await tapButton(/^Rejected claim to correct/);
 
   expect(await screen.findByText('Correct and resend')).toBeOnTheScreen();
+});
+
+test('a rejected claim’s reminder clears once it is corrected and resent', async () => {
+  const { app, invoiceId, invoiceIds } = await openSentClaim(backend);
+  backend.gateway.rejectClaims({ invoiceIds, rejectCode: 'RIGHTS_NOT_OPEN' });
+  await waitForStatus(app, invoiceId, 'rejected');
+  expect(await listDueKinds(app, '2027-01-08T09:00')).toEqual([
+    'invoice_rejected',
+  ]);
+
+  await app.runtime.runAction(reopenInvoice, invoiceId);
+  await app.runtime.runAction(queueInvoice, invoiceId);
+  await waitForStatus(app, invoiceId, 'sent');
+
+  expect(await listDueKinds(app, '2027-01-08T09:00')).toEqual([]);
 });
 
 test('asks for the permission only when the nurse accepts the offer', async () => {
