@@ -1243,7 +1243,7 @@ components:
         previous:
           type: object
           additionalProperties: true
-          description: The record as the phone held it before the mutation. Sent for the records that merge as a unit.
+          description: The record as the phone held it before the mutation. Sent for the records that merge as a unit, and with photoIds.
     Offer:
       type: object
       required:
@@ -1650,10 +1650,11 @@ components:
             $ref: '#/components/schemas/Suspension'
         photoIds:
           type: array
-          maxItems: 10
+          maxItems: 50
           items:
             type: string
             format: uuid
+          description: A phone adds pages up to 10. Merging the pages of several phones can give more.
         createdAt:
           type: string
           format: date-time

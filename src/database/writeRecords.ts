@@ -21,7 +21,9 @@ async function appendUpdate(
   stored: Fields & { id: string },
   fields: Fields,
 ): Promise<void> {
+  // From previous, the server tells the pages that were added from those that were removed.
   const needsPrevious =
+    'photoIds' in fields ||
     isMergedAsUnit(entity, stored) ||
     isMergedAsUnit(entity, { ...stored, ...fields });
   await appendMutations(transaction, [

@@ -43,7 +43,13 @@ components:
         acts: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/PrescribedAct' } }
         treatments: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/Treatment' } }
         suspensions: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/Suspension' } }
-        photoIds: { type: array, maxItems: 10, items: { type: string, format: uuid } }
+        photoIds:
+          {
+            type: array,
+            maxItems: 50,
+            items: { type: string, format: uuid },
+            description: 'A phone adds pages up to 10. Merging the pages of several phones can give more.',
+          }
         createdAt: { type: string, format: date-time }
     Exemption: { type: string, enum: [long_term_illness, maternity, work_accident] }
     PrescribedAct:

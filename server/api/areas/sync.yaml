@@ -74,7 +74,7 @@ components:
         previous:
           type: object
           additionalProperties: true
-          description: The record as the phone held it before the mutation. Sent for the records that merge as a unit.
+          description: The record as the phone held it before the mutation. Sent for the records that merge as a unit, and with photoIds.
     Offer:
       type: object
       required: [entity, recordId, fields]

@@ -20,15 +20,8 @@ type photoCleanup struct {
 }
 
 func (store *Store) handlePrescriptionChange(tx *records.Transaction, change *records.Change) error {
-	storedIDs, err := listPhotoIDs(change.Stored)
-	if err != nil || len(storedIDs) == 0 {
-		return err
-	}
-	proposedIDs, err := listPhotoIDs(change.Proposed)
-	if err != nil {
-		return err
-	}
-	for _, photoID := range storedIDs {
+	proposedIDs := change.Proposed.IDs(photoIDsField)
+	for _, photoID := range change.Stored.IDs(photoIDsField) {
 		if !slices.Contains(proposedIDs, photoID) {
 			return store.scheduleCleanup(tx, change.RecordID)
 		}
@@ -57,12 +50,8 @@ func (store *Store) runCleanup(ctx context.Context, cleanup photoCleanup) error 
 		if err != nil {
 			return err
 		}
-		keptIDs, err := listPhotoIDs(prescription)
-		if err != nil {
-			return err
-		}
 		directory := newPhotoDirectory(store.root, cleanup.NurseID, cleanup.PrescriptionID)
-		if err := directory.deletePhotosExcept(keptIDs); err != nil {
+		if err := directory.deletePhotosExcept(prescription.IDs(photoIDsField)); err != nil {
 			return err
 		}
 		return tx.DB().

@@ -51,25 +51,10 @@ func NewStore(settings Settings, database *gorm.DB, recordStore *records.Store, 
 		return nil, fmt.Errorf("FILE_DIRECTORY is not writable: %w", err)
 	}
 	store := &Store{root: root, database: database, records: recordStore, logger: logger}
+	recordStore.AddMergeRule(api.EntityNamePrescription, mergePhotoIDs)
 	recordStore.AddRule(api.EntityNamePrescription, store.handlePrescriptionChange)
 	recordStore.OnDelete(api.EntityNamePrescription, store.handlePrescriptionDeletion)
 	return store, nil
-}
-
-// listPhotoIDs returns no id for a nil prescription.
-func listPhotoIDs(prescription records.Fields) ([]uuid.UUID, error) {
-	decoded, err := records.Decode[struct {
-		PhotoIDs []uuid.UUID `json:"photoIds"`
-	}](prescription)
-	return decoded.PhotoIDs, err
-}
-
-func checkPhotoIsListed(prescription records.Fields, photoID uuid.UUID) error {
-	photoIDs, err := listPhotoIDs(prescription)
-	if err == nil && !slices.Contains(photoIDs, photoID) {
-		return errPhotoNotFound
-	}
-	return err
 }
 
 func (store *Store) savePhoto(ctx context.Context, key photoKey, content []byte) error {
@@ -78,8 +63,8 @@ func (store *Store) savePhoto(ctx context.Context, key photoKey, content []byte)
 		if err != nil {
 			return err
 		}
-		if err := checkPhotoIsListed(prescription, key.photoID); err != nil {
-			return err
+		if !slices.Contains(prescription.IDs(photoIDsField), key.photoID) {
+			return errPhotoNotFound
 		}
 		return newPhotoDirectory(store.root, key.nurseID, key.prescriptionID).writePhoto(key.photoID, content)
 	})

@@ -59,7 +59,7 @@ export function PhotoField({
           }
         />
       )}
-      {remainingCount === 0 ? (
+      {remainingCount <= 0 ? (
         <Typography variant="secondary">
           {t('photos.limit', { limit: MAX_PHOTO_COUNT })}
         </Typography>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { updatePrescription } from '../../actions/prescriptions/updatePrescription';
+import { savePrescriptionEdits } from '../../actions/prescriptions/savePrescriptionEdits';
 import type { Prescription } from '../../api/schema';
 import { hasRefusedPhoto } from '../../database/repositories/photos';
 import { useQuery } from '../../hooks/useQuery';
@@ -20,7 +20,7 @@ export function PrescriptionPhotos({
   const { runAction } = useRuntime();
   const { data: isRefused } = useQuery(hasRefusedPhoto, prescription.id);
   const savePhotos = useTask((photoIds: string[]) =>
-    runAction(updatePrescription, prescription.id, { photoIds }),
+    runAction(savePrescriptionEdits, prescription, { photoIds }),
   );
   return (
     <Section title={t('sections.photos')}>

@@ -12,6 +12,8 @@ export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MAX_ACT_COUNT = 20;
 export const MAX_TREATMENT_COUNT = 30;
 export const MAX_PHOTO_COUNT = 10;
+// The limit of Prescription.photoIds in the API schema, which leaves room for the pages of several phones.
+const MAX_MERGED_PHOTO_COUNT = 50;
 
 export const durationSchema = defineInteger(1, 365);
 
@@ -48,7 +50,7 @@ export const prescriptionFormSchema = z
     careLocation: z.enum(['home', 'practice']),
     acts: z.array(actSchema).max(MAX_ACT_COUNT),
     treatments: z.array(treatmentSchema).max(MAX_TREATMENT_COUNT),
-    photoIds: z.array(z.uuid()).max(MAX_PHOTO_COUNT),
+    photoIds: z.array(z.uuid()).max(MAX_MERGED_PHOTO_COUNT),
   })
   .refine(({ acts, treatments }) => acts.length + treatments.length > 0, {
     path: ['acts'],

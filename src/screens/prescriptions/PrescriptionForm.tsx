@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createPrescription } from '../../actions/prescriptions/createPrescription';
-import { updatePrescription } from '../../actions/prescriptions/updatePrescription';
+import { savePrescriptionEdits } from '../../actions/prescriptions/savePrescriptionEdits';
 import type { Patient, Prescription } from '../../api/schema';
 import { Button } from '../../components/Button';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
@@ -12,7 +12,6 @@ import { PrescriptionFields } from '../../components/prescriptions/PrescriptionF
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { LocalDate } from '../../domain/dates';
-import { pickChangedFields } from '../../domain/pickChangedFields';
 import { createRenewalInput } from '../../domain/prescriptions/createRenewalInput';
 import {
   createPrescriptionFormInput,
@@ -72,11 +71,7 @@ export function PrescriptionForm({
     values: PrescriptionFormValues,
   ): Promise<string> {
     if (original) {
-      await runAction(
-        updatePrescription,
-        original.id,
-        pickChangedFields(original, values),
-      );
+      await runAction(savePrescriptionEdits, original, values);
       return original.id;
     }
     const prescription = toNewPrescription(
