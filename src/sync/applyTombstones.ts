@@ -1,3 +1,4 @@
+import { requeuePhotoUploads } from '../actions/photos/requeuePhotoUploads';
 import type { EntityName, Tombstone, Visit } from '../api/schema';
 import { insertRows, selectValues } from '../database/bulkStatements';
 import { ENTITY_NAMES } from '../database/entityNames';
@@ -68,22 +69,31 @@ async function recreateBilledRecords(
     ...patient.map(record => record.id),
     ...prescription.map(record => record.patientId),
   ]);
-  const usedIds = new Set(
-    visits.flatMap(visit => [
+  const invoices = await listRecordsByIds(
+    transaction,
+    'invoice',
+    visits.flatMap(visit => visit.invoiceId ?? []),
+  );
+  const usedIds = new Set([
+    ...visits.flatMap(visit => [
       visit.id,
       visit.patientId,
       ...visit.performedActs.map(act => act.prescriptionId),
     ]),
+    ...invoices.flatMap(invoice => invoice.prescriptions.map(({ id }) => id)),
+  ]);
+  const usedPrescriptions = prescription.filter(record =>
+    usedIds.has(record.id),
   );
   const hiddenPatients = patient
     .filter(record => usedIds.has(record.id))
     .map(record => ({ ...record, deletedAt }));
   const hiddenIds = new Set(hiddenPatients.map(record => record.id));
   await insertRecords(transaction, 'patient', hiddenPatients);
-  await insertRecords(
+  await insertRecords(transaction, 'prescription', usedPrescriptions);
+  await requeuePhotoUploads(
     transaction,
-    'prescription',
-    prescription.filter(record => usedIds.has(record.id)),
+    usedPrescriptions.map(({ id }) => id),
   );
   await insertRecords(
     transaction,

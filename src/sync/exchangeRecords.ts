@@ -1,3 +1,4 @@
+import { requeuePhotoUploads } from '../actions/photos/requeuePhotoUploads';
 import { getErrorCode } from '../api/apiErrors';
 import type { Mutation, SyncRequest } from '../api/schema';
 import { MIGRATIONS } from '../database/migrations/migrateDatabase';
@@ -55,6 +56,9 @@ async function exchangePage(
       throw error;
     }
     await offerRecords(context, request.cursor);
+    await context.database.runTransaction(transaction =>
+      requeuePhotoUploads(transaction),
+    );
     await clearSyncCursor(context);
     return true;
   }

@@ -17,19 +17,26 @@ const STATUS_AFTER_UPLOAD: Partial<Record<number, PhotoStatus>> = {
   [HttpStatusCode.UnsupportedMediaType]: 'refused',
 };
 
-async function deleteObsoletePhotos({
-  database,
-  services,
-}: SyncContext): Promise<void> {
-  const today = toLocalDate(services.clock.getNow());
-  for (const photoId of await listObsoletePhotoIds(database.reader, today)) {
-    await services.photoStorage.deletePhoto(photoId);
-    await database.runTransaction(transaction =>
-      transaction
-        .deleteFrom('storedPhoto')
-        .where('photoId', '=', photoId)
-        .execute(),
-    );
+async function deletePhoto(
+  { database, services }: SyncContext,
+  photoId: string,
+): Promise<void> {
+  await services.photoStorage.deletePhoto(photoId);
+  await database.runTransaction(transaction =>
+    transaction
+      .deleteFrom('storedPhoto')
+      .where('photoId', '=', photoId)
+      .execute(),
+  );
+}
+
+async function deleteObsoletePhotos(context: SyncContext): Promise<void> {
+  const today = toLocalDate(context.services.clock.getNow());
+  for (const photoId of await listObsoletePhotoIds(
+    context.database.reader,
+    today,
+  )) {
+    await deletePhoto(context, photoId);
   }
 }
 
@@ -37,7 +44,12 @@ async function uploadPhoto(
   context: SyncContext,
   photo: PhotoReference,
 ): Promise<void> {
-  const httpStatus = await context.services.photoStorage.uploadPhoto(
+  const { photoStorage } = context.services;
+  // A download that failed leaves a row without a file.
+  if ((await photoStorage.findPhotoUri(photo.photoId)) === null) {
+    return deletePhoto(context, photo.photoId);
+  }
+  const httpStatus = await photoStorage.uploadPhoto(
     createPhotoTransfer(context, photo),
   );
   const status = STATUS_AFTER_UPLOAD[httpStatus];

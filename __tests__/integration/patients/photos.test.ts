@@ -2,21 +2,28 @@ import { setFakeTime } from '../../../dev/fakes/createFakeClock';
 import samplePhoto from '../../../dev/fakes/samplePhoto.json';
 import { deletePatient } from '../../../src/actions/patients/deletePatient';
 import { updatePrescription } from '../../../src/actions/prescriptions/updatePrescription';
+import { getRecord } from '../../../src/database/readRecords';
 import {
   countUnsentPhotos,
   hasRefusedPhoto,
 } from '../../../src/database/repositories/photos';
 import { loadPhotoUri, storeCapturedPhoto } from '../../../src/sync/photoFiles';
+import { transferPhotos } from '../../../src/sync/transferPhotos';
 import { openApp, restartApp } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
-import { arrangePatient, arrangePrescription } from './patientSteps';
+import {
+  arrangePatient,
+  arrangePrescription,
+  validateFirstVisit,
+} from './patientSteps';
 
 const backend = setUpBackend();
 
-/** Adds photos to a prescription while the phone is offline. */
-async function arrangePhotos(uris = [samplePhoto.dataUri]) {
-  const records = await arrangePrescription(backend);
-  const { app, prescription } = records;
+async function addPhotosOffline(
+  app,
+  prescription,
+  uris = [samplePhoto.dataUri],
+) {
   app.device.setState({ isOnline: false });
   const photoIds = await Promise.all(
     uris.map(uri => storeCapturedPhoto(app.runtime, uri)),
@@ -24,6 +31,16 @@ async function arrangePhotos(uris = [samplePhoto.dataUri]) {
   await app.runtime.runAction(updatePrescription, prescription.id, {
     photoIds,
   });
+  return photoIds;
+}
+
+async function arrangePhotos(uris?) {
+  const records = await arrangePrescription(backend);
+  const photoIds = await addPhotosOffline(
+    records.app,
+    records.prescription,
+    uris,
+  );
   return { ...records, photoIds };
 }
 
@@ -95,6 +112,70 @@ test('a hard-deleted patient’s photo leaves both phones', async () => {
 
   expect(await app.services.photoStorage.listPhotoIds()).toEqual([]);
   expect(await tablet.services.photoStorage.listPhotoIds()).toEqual([]);
+});
+
+test('pages added on two offline phones are both kept', async () => {
+  const { nurse, app, prescription } = await arrangePrescription(backend);
+  await app.runtime.sync.synchronize();
+  const tablet = await openApp(nurse);
+  const phoneIds = await addPhotosOffline(app, prescription);
+  const tabletIds = await addPhotosOffline(tablet, prescription);
+
+  await synchronizeOnline(app);
+  await synchronizeOnline(tablet);
+
+  expect(
+    await getRecord(
+      tablet.runtime.database.reader,
+      'prescription',
+      prescription.id,
+    ),
+  ).toMatchObject({ photoIds: [...phoneIds, ...tabletIds] });
+});
+
+describe('when one phone deletes a patient whose visit another validates', () => {
+  async function loadOnNewPhone(nurse, prescription, [photoId]) {
+    return loadPhotoUri(
+      (await openApp(nurse)).runtime,
+      prescription.id,
+      photoId,
+    );
+  }
+
+  test('the validating phone uploads the photo again if the deletion arrived first', async () => {
+    const { nurse, app, patient, prescription, photoIds } =
+      await arrangePhotos();
+    await synchronizeOnline(app);
+    app.device.setState({ isOnline: false });
+    await validateFirstVisit(app, patient);
+    const tablet = await openApp(nurse);
+    await tablet.runtime.runAction(deletePatient, patient.id);
+
+    await synchronizeOnline(tablet);
+    await synchronizeOnline(app);
+
+    expect(await loadOnNewPhone(nurse, prescription, photoIds)).toBe(
+      samplePhoto.dataUri,
+    );
+  });
+
+  test('the deleting phone keeps an unsent photo until the server answers', async () => {
+    const { nurse, app, patient, prescription } =
+      await arrangePrescription(backend);
+    await app.runtime.sync.synchronize();
+    const photoIds = await addPhotosOffline(app, prescription);
+    const tablet = await openApp(nurse);
+    await validateFirstVisit(tablet, patient);
+    await synchronizeOnline(tablet);
+    await app.runtime.runAction(deletePatient, patient.id);
+    await transferPhotos(app.runtime);
+
+    await synchronizeOnline(app);
+
+    expect(await loadOnNewPhone(nurse, prescription, photoIds)).toBe(
+      samplePhoto.dataUri,
+    );
+  });
 });
 
 test.each([

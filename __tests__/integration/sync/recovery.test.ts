@@ -1,9 +1,14 @@
 import { execFile } from 'node:child_process';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
-import { buildPatient } from '../../../dev/factories/patients';
+import {
+  buildPatient,
+  buildPrescription,
+} from '../../../dev/factories/patients';
 import { buildReminder } from '../../../dev/factories/visits';
+import samplePhoto from '../../../dev/fakes/samplePhoto.json';
 import { runServerCommand } from '../../../dev/stack/goServer';
 import {
   createDatabaseIfAbsent,
@@ -12,7 +17,9 @@ import {
 import { getDataDirectory } from '../../../dev/stack/startBackend';
 import { deletePatient } from '../../../src/actions/patients/deletePatient';
 import { updatePatient } from '../../../src/actions/patients/updatePatient';
+import { createPrescription } from '../../../src/actions/prescriptions/createPrescription';
 import { MIGRATIONS } from '../../../src/database/migrations/migrateDatabase';
+import { loadPhotoUri, storeCapturedPhoto } from '../../../src/sync/photoFiles';
 import { closeApp, openApp, restartApp } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import {
@@ -61,6 +68,26 @@ async function restoreDatabase(dumpPath) {
   await runServerCommand(backend.environment, ['restore']);
   await backend.startInstance(backend.server.port);
 }
+
+test('uploads again a photo that a restored backup lacks', async () => {
+  const { nurse, phone, patient } = await startPractice(backend);
+  const dumpPath = await dumpDatabase();
+  const photoId = await storeCapturedPhoto(phone.runtime, samplePhoto.dataUri);
+  const prescription = buildPrescription(patient.id, { photoIds: [photoId] });
+  await phone.runtime.runAction(createPrescription, prescription);
+  await synchronizeApps(phone);
+
+  await rm(path.join(backend.environment.FILE_DIRECTORY, 'photos', nurse.id), {
+    recursive: true,
+  });
+  await restoreDatabase(dumpPath);
+  await synchronizeApps(phone);
+
+  const { runtime } = await openApp(nurse);
+  expect(await loadPhotoUri(runtime, prescription.id, photoId)).toBe(
+    samplePhoto.dataUri,
+  );
+});
 
 test('scenario 18: recovers from the phones what a restored backup lacks, and repeats no claim or number', async () => {
   const { nurse, phone, patient, visits } = await startPractice(backend);

@@ -32,15 +32,24 @@ func checkProfile(tx *records.Transaction, change *records.Change) error {
 	return nil
 }
 
-// keepUsedPrescription keeps the prescription that justifies a validated visit.
+// keepUsedPrescription keeps the prescription that justifies a validated visit or a claim.
 func keepUsedPrescription(tx *records.Transaction, change *records.Change) error {
 	if change.Operation != records.Delete || change.Stored == nil {
 		return nil
 	}
-	return discardIf(tx.Exists(api.EntityNameVisit, `
+	arguments := records.Arguments{"patient": change.Stored.ID("patientId"), "prescription": change.RecordID}
+	isPerformed, err := tx.Exists(api.EntityNameVisit, `
 		patient_id = @patient AND status = 'validated'
 		AND jsonb_contains(performed_acts, jsonb_build_array(jsonb_build_object('prescriptionId', CAST(@prescription AS uuid))))`,
-		records.Arguments{"patient": change.Stored.ID("patientId"), "prescription": change.RecordID}))
+		arguments)
+	if err != nil || isPerformed {
+		return discardIf(isPerformed, err)
+	}
+	// Only the invoice names a prescription that was recorded after its visit.
+	return discardIf(tx.Exists(api.EntityNameInvoice, `
+		patient_id = @patient AND number IS NOT NULL
+		AND jsonb_contains(prescriptions, jsonb_build_array(jsonb_build_object('id', CAST(@prescription AS uuid))))`,
+		arguments))
 }
 
 func discardIf(isDiscarded bool, err error) error {

@@ -55,6 +55,13 @@ export async function listObsoletePhotoIds(
   const unsavedLimit = addLocalDays(today, -UNSAVED_RETENTION_DAYS);
   const uploadedLimit = addLocalDays(today, -UPLOADED_RETENTION_DAYS);
   const isUnlisted = sql<boolean>`photoId not in (select value from json_each(prescription.photoIds))`;
+  // The server undoes a deletion if another phone has billed the care.
+  const unsentDeletions = reader
+    .selectFrom('outbox')
+    .select('outbox.id')
+    .where('operation', '=', 'delete')
+    .where('entity', 'in', ['patient', 'prescription'])
+    .where('refusal', 'is', null);
   const rows = await reader
     .selectFrom('storedPhoto')
     .leftJoin('prescription', 'prescription.id', 'storedPhoto.prescriptionId')
@@ -66,7 +73,9 @@ export async function listObsoletePhotoIds(
           '<',
           unsavedLimit,
         ),
-        builder('storedPhoto.status', '!=', 'captured').and(isUnlisted),
+        builder('storedPhoto.status', '!=', 'captured')
+          .and(isUnlisted)
+          .and(builder.not(builder.exists(unsentDeletions))),
         builder('storedPhoto.status', '=', 'uploaded')
           .and('storedAt', '<', uploadedLimit)
           .and('prescription.endOn', '<', uploadedLimit),
