@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/records"
@@ -77,6 +78,22 @@ func TestPrescriptionOfAValidatedVisitIsNotDeleted(t *testing.T) {
 	fixture.Synchronize(t, fixture.prescription.Delete())
 
 	assert.Equal(t, fixture.prescription.Fields, fixture.Find(fixture.prescription))
+}
+
+func TestPrescriptionThatOnlyAClaimCitesIsNotDeleted(t *testing.T) {
+	fixture := startPractice(t)
+	fixture.billVisit(t)
+	cited := testphone.BuildRecord(t, api.EntityNamePrescription, records.Fields{"patientId": fixture.patient.ID})
+	fixture.Synchronize(t, cited.Create())
+	require.NoError(t, fixture.server.App.Records.Write(t.Context(), fixture.ID, func(tx *records.Transaction) error {
+		return tx.Update(api.EntityNameInvoice, fixture.draft.ID, records.Fields{"prescriptions": []any{map[string]any{
+			"id": cited.ID.String(), "prescriberId": "691234561", "prescriberName": nil, "issuedOn": "2027-01-08", "exemption": nil,
+		}}})
+	}))
+
+	fixture.Synchronize(t, cited.Delete())
+
+	assert.Equal(t, cited.Fields, fixture.Find(cited))
 }
 
 func TestValidationUndoneForADeletedPatientLeavesNoRecord(t *testing.T) {
