@@ -49,7 +49,7 @@ function combineParts(head: number, next: number): number | null {
 export function replaceNumberWords(text: string): string {
   const words = text
     .replace(/\bquatre vingts?\b/g, 'quatrevingt')
-    .replace(/\b(vingt|[a-z]+[ae]nte) et (un|onze)\b/g, '$1 $2')
+    .replace(/\b(vingt|cent|[a-z]+[ae]nte) et (un|onze)\b/g, '$1 $2')
     .split(' ');
   const output: string[] = [];
   let previous: PartialNumber | null = null;

@@ -7,21 +7,30 @@ const TOKEN_PATTERN = /\d+(?:\.\d+)?|[a-z]+|[,%°/]/g;
 /** Maps synonyms, and the spellings of speech recognizers, to one token each. */
 const VOCABULARY_RULES: RewriteRule[] = [
   [
-    /\b(s ?[pa] ?[o0] (2|deux)|s ?p 02|saturation|saturee?|satu?|satt?e|oxymetrie)\b/g,
+    /\b(s ?[pa] ?[o0] (2|deux)|s ?p 02|saturation|saturee?|sat[su]?|satt?e|oxymetrie|oxygenation)\b/g,
     'SPO2',
   ],
   [/\bo (2|deux)\b/g, 'oxygene'],
   [/\b(tensions?|pression|t ?a|pa|systolique|systole|maxima)\b/g, 'PRESSURE'],
   [/\b(diastolique|diastole|minima|sur)\b/g, '/'],
-  [/\b(pou(ls?|x|s)?|pulsations?|puls|coeur|cardiaque|f ?c)\b/g, 'PULSE'],
-  [/\b(temperatures?|temp|fievre|febricule|febrile)\b|\bt °/g, 'TEMP'],
-  [/\b((hypo|hyper)?glycemies?|gly|dextros?|hgt|glucose|sucre)\b/g, 'GLUCOSE'],
+  [
+    /\b(pou(ls?|x|s)?|pulsations?|pulse?|coeur|cardiaques?|(tachy|brady)cardi?e|f ?c)\b/g,
+    'PULSE',
+  ],
+  [
+    /\b(temperatures?|temp|fievre|febricule|a?febrile|apyretique)\b|\bt °/g,
+    'TEMP',
+  ],
+  [
+    /\b((hypo|hyper)?glycemies?|glyc?|dextros?|hgt|gluco(se)?|sucre)\b/g,
+    'GLUCOSE',
+  ],
   [
     /\b(poids|pese|taille|douleur|eva|respiratoire|respiration|fr|inr|insuline|diurese|chambre)\b/g,
     'OTHER',
   ],
   [
-    /\b(non|pardon|plutot|correction|erreur|enfin|rectifie|corrige)\b/g,
+    /\b(non|pardon|plutot|correction|erreur|enfin|rectifie|corrige|je veux dire|en fait|je me suis trompee?|excusez? moi)\b/g,
     'CORRECTION',
   ],
   [/\bdegres?\b/g, '°'],
@@ -55,6 +64,8 @@ const NUMBER_RULES: RewriteRule[] = [
 
 /** Puts the subject before its value, when it follows the value or only the unit implies it. */
 const SUBJECT_RULES: RewriteRule[] = [
+  // A pulse or a saturation is whole, so the comma of "pouls 72,98 de sat" separates.
+  [/\b(\d+)\.(\d{2,3}(?: %)? de (?:PULSE|SPO2))/g, '$1 , $2'],
   [/\b((?:[\d.]+ (?:\/ )?)?[\d.]+) de PRESSURE/g, 'PRESSURE $1 OTHER'],
   [/\b(\d+ \d|[\d.]+)(?: °)? de TEMP/g, 'TEMP $1 OTHER'],
   [/\b((?:\d (?:g )?)?[\d.]+(?: g)?) de GLUCOSE/g, 'GLUCOSE $1 OTHER'],
@@ -67,6 +78,7 @@ const SUBJECT_RULES: RewriteRule[] = [
   [/(^|, |et )([\d.]+) PULSE(?= ,|$)/g, '$1PULSE $2'],
   [/\b([\d.]+ g (?:\/|par) l)/g, 'GLUCOSE $1'],
   [/\b(\d\d\.\d °)/g, 'TEMP $1'],
+  [/\bt (?=[34]\d\b)/g, 'TEMP '],
   // After another subject these units mean something else: "lit à 40 degrés", "alcool à 70 %".
   [/(^|[,\d%] |\bet |\b(?:il|elle) (?:est )?a )([\d.]+ °)/g, '$1TEMP $2'],
   [/(^|[,\d°] |et )([\d.]+ %)/g, '$1SPO2 $2'],
