@@ -1,4 +1,5 @@
 import {
+  buildPrescribedAct,
   buildPrescription,
   buildTreatment,
 } from '../../../dev/factories/patients';
@@ -19,6 +20,20 @@ test('starts on the day after the last day of care', () => {
 
 test('starts today when the prescription has already ended', () => {
   expect(createRenewalInput(previous, '2027-02-01').startOn).toBe('2027-02-01');
+});
+
+test('keeps the interval of an act given every 7 days', () => {
+  const acts = [buildPrescribedAct({ intervalDays: 7 })];
+
+  expect(createRenewalInput({ ...previous, acts }, '2027-01-08').startOn).toBe(
+    '2027-01-15',
+  );
+});
+
+test('does not copy the prior agreement of the old document', () => {
+  expect(
+    createRenewalInput({ ...previous, hasPriorAgreement: true }, '2027-01-08'),
+  ).toMatchObject({ hasPriorAgreement: false });
 });
 
 test('does not copy the photos of the old document', () => {
