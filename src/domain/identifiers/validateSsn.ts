@@ -13,6 +13,11 @@ export function computeSsnKey(ssnNumber: string): string {
   return String(KEY_MODULUS - (Number(digits) % KEY_MODULUS)).padStart(2, '0');
 }
 
+/** For a number read from a card only: the key of a typed number is what detects a typing error. */
+export function appendMissingSsnKey(ssn: string): string {
+  return ssn.length === NUMBER_LENGTH ? ssn + computeSsnKey(ssn) : ssn;
+}
+
 export function validateSsn(text: string): SsnValidity {
   const ssn = normalizeIdentifier(text);
   if (!SSN_PATTERN.test(ssn)) {

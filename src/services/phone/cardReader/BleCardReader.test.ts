@@ -132,6 +132,16 @@ describe('readCard', () => {
     });
   });
 
+  test('adds the key to an SSN that the card holds without it', async () => {
+    const { reader } = await createPairedReader(
+      createFakeVitaleCard([{ ...PERSON, ssn: '2480369123045' }]),
+    );
+
+    const { holders } = await runToCompletion(reader.readCard());
+
+    expect(holders[0].ssn).toBe('248036912304549');
+  });
+
   test("gives a dependant without an SSN the insured person's", async () => {
     const { reader } = await createPairedReader(
       createFakeVitaleCard([PERSON, { ...PERSON, firstName: 'Léo', ssn: '' }]),

@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { toInstant } from '../../../domain/dates';
 import type { LocalDate } from '../../../domain/dates';
+import { appendMissingSsnKey } from '../../../domain/identifiers/validateSsn';
 import type { CardHolder } from '../../CardReader';
 import { parseTlv } from './parseTlv';
 import type { TlvObject } from './parseTlv';
@@ -41,7 +42,7 @@ export function parseCardHolders(
   ssnFile: number[],
 ): CardHolder[] {
   const ssns = parsePersons(ssnFile).map(fields =>
-    getText(fields, TAGS.ssn).replace(/ /g, ''),
+    appendMissingSsnKey(getText(fields, TAGS.ssn).replace(/ /g, '')),
   );
   return parsePersons(identityFile)
     .map((fields, index) => ({
