@@ -3,9 +3,9 @@ import { openBillingFixture } from '../../../dev/node/openBillingFixture';
 import { getRecord } from '../../database/readRecords';
 import { createId } from '../../domain/identifiers/recordIds';
 import { queueAllDrafts } from '../claims/queueAllDrafts';
+import { skipVisit } from '../visits/skipVisit';
 import { editBilledVisits } from './editBilledVisits';
 import { queueInvoice } from './queueInvoice';
-import { rescoreDrafts } from './rescoreDrafts';
 import { undoValidation } from './undoValidation';
 
 let fixture;
@@ -119,19 +119,33 @@ describe('in one household', () => {
     ).toEqual(['IFI = 275']);
   });
 
-  test('the travel moves to a draft when the visit that carried it is skipped', async () => {
-    const [first, second] = await addHousehold('enema', 'enema');
-    const skipped = await planAt(first, '09:00');
-    const invoiceId = await billAt(second, '09:15');
+  test.each([
+    ['is planned that day', {}],
+    [
+      'was begun a day late',
+      {
+        status: 'done',
+        plannedAt: '2027-01-07T09:00',
+        performedAt: '2027-01-08T09:00',
+        performedActs: [{ actCode: 'enema', prescriptionId: null }],
+      },
+    ],
+  ])(
+    'the travel moves to a draft when its carrier, which %s, is skipped',
+    async (_, changes) => {
+      const [first, second] = await addHousehold('enema', 'enema');
+      const skipped = await planAt(first, '09:00');
+      await fixture.changeRecord('visit', skipped.id, changes);
+      const invoiceId = await billAt(second, '09:15');
 
-    await fixture.changeRecord('visit', skipped.id, { status: 'skipped' });
-    await fixture.runAction(rescoreDrafts, { date: '2027-01-08' });
+      await fixture.runAction(skipVisit, skipped.id, 'patient_absent');
 
-    expect(await fixture.listPaidLines(invoiceId)).toEqual([
-      'AMI 3 = 1005',
-      'IFD = 275',
-    ]);
-  });
+      expect(await fixture.listPaidLines(invoiceId)).toEqual([
+        'AMI 3 = 1005',
+        'IFD = 275',
+      ]);
+    },
+  );
 
   test('a draft warns that its trip rests on a visit that is not validated', async () => {
     const [first, second] = await addHousehold('enema', 'enema');

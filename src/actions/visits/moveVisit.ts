@@ -1,8 +1,9 @@
 import { updateRecord } from '../../database/writeRecords';
 import { getDatePart } from '../../domain/dates';
 import type { LocalDateTime } from '../../domain/dates';
+import { getCareDate } from '../../domain/scoring/performedTime';
 import type { ActionContext } from '../Action';
-import { rescoreDrafts } from '../billing/rescoreDrafts';
+import { rescoreDates } from '../billing/rescoreDrafts';
 import { getOpenVisit } from './visitGuards';
 
 export async function moveVisit(
@@ -17,7 +18,5 @@ export async function moveVisit(
     performedAt: null,
   });
   // The order of a household's visits decides which one carries the travel.
-  for (const date of new Set([visit.plannedAt, plannedAt].map(getDatePart))) {
-    await rescoreDrafts(context, { date });
-  }
+  await rescoreDates(context, [getCareDate(visit), getDatePart(plannedAt)]);
 }

@@ -2,12 +2,12 @@ import type { SkipReason, Visit } from '../../api/schema';
 import { getRecord } from '../../database/readRecords';
 import { listVisitsPlannedOn } from '../../database/repositories/round';
 import { updateRecord } from '../../database/writeRecords';
-import { getDatePart } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
+import { getCareDate } from '../../domain/scoring/performedTime';
 import { hasEnteredCare } from '../../domain/visits/careEntries';
 import { isSkippedForDayOff } from '../../domain/visits/visitState';
 import type { ActionContext } from '../Action';
-import { rescoreDrafts } from '../billing/rescoreDrafts';
+import { rescoreDates } from '../billing/rescoreDrafts';
 import { getOpenVisit } from './visitGuards';
 
 /** A null skipReason restores the visits. What was entered on them is kept either way. */
@@ -24,11 +24,7 @@ async function setSkipReason(
     });
   }
   // A skipped visit hands its household's travel to the next one.
-  for (const date of new Set(
-    visits.map(visit => getDatePart(visit.plannedAt)),
-  )) {
-    await rescoreDrafts(context, { date });
-  }
+  await rescoreDates(context, visits.map(getCareDate));
 }
 
 export async function skipVisit(
