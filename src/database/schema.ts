@@ -8,6 +8,7 @@ import type { PhotoTables } from './localTables/photos';
 import type { SupportTables } from './localTables/support';
 import type { SyncTables } from './localTables/sync';
 import type { TariffTables } from './localTables/tariffs';
+import type { VisitTables } from './localTables/visits';
 
 /** The API's record type for an entity: RecordOf<'patient'> is Patient. */
 export type RecordOf<Entity extends EntityName> = NonNullable<
@@ -39,6 +40,7 @@ export interface Tables
     AccountTables,
     SyncTables,
     PhotoTables,
+    VisitTables,
     TariffTables,
     ClaimTables,
     AccountingTables,

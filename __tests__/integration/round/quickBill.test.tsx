@@ -3,10 +3,14 @@ import {
   buildPatient,
   buildPrescription,
 } from '../../../dev/factories/patients';
+import { setFakeTime } from '../../../dev/fakes/createFakeClock';
 import { createPatient } from '../../../src/actions/patients/createPatient';
+import { deletePatient } from '../../../src/actions/patients/deletePatient';
+import { tickAllActs } from '../../../src/actions/visits/performedActs';
 import { saveQuickBill } from '../../../src/actions/visits/saveQuickBill';
 import { searchPatients } from '../../../src/database/repositories/patients';
 import { listPrescriptions } from '../../../src/database/repositories/prescriptions';
+import { transferPhotos } from '../../../src/sync/transferPhotos';
 import { showScreens } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import { fillField, tapButton, tapControl } from '../harness/gestures';
@@ -121,6 +125,21 @@ test('care that is on the round validates its planned visit', async () => {
   expect(await screen.findByText('1 of 1 visit done')).toBeOnTheScreen();
 });
 
+test('keeps an act that was ticked twice on the planned visit', async () => {
+  const { app } = await openNewPractice(backend);
+  await addPatientInCare(app, { times: ['09:00', '09:00'] });
+  const [visit] = await listVisits(app);
+  await app.runtime.runAction(tickAllActs, visit.id);
+  await showCareStep(app);
+
+  await tapControl('checkbox', /^SC injection/);
+  await tapButton('Validate care');
+  await screen.findByText('Total');
+
+  await killScreens(app);
+  expect((await listVisits(app))[0].performedActs).toHaveLength(2);
+});
+
 test('the card of a known patient picks their record', async () => {
   const { app } = await openWithKnownPatient();
 
@@ -165,6 +184,7 @@ test('a bill that fails saves no patient', async () => {
   const patient = buildPatient();
 
   const saving = app.runtime.runAction(saveQuickBill, {
+    inputId: 'input',
     patient,
     isNewPatient: true,
     cardHolder: null,
@@ -180,4 +200,89 @@ test('a bill that fails saves no patient', async () => {
 
   await expect(saving).rejects.toThrow('billing:errors.noActs');
   expect(await listPatients(app)).toEqual([]);
+});
+
+describe('after the app is killed', () => {
+  const listStoredInputs = ({ runtime }) =>
+    runtime.database.reader
+      .selectFrom('unfinishedQuickBill')
+      .selectAll()
+      .execute();
+
+  async function killOnPrescriptionStep() {
+    const practice = await openWithKnownPatient();
+    await showCareStep(practice.app);
+    await tapControl('checkbox', /Venous blood draw/);
+    await tapButton('Next');
+    await tapButton('Take a photo');
+    await screen.findAllByLabelText(/page 1/i);
+    await fillField('Prescriber ID', '691234561');
+    await killScreens(practice.app);
+    return practice;
+  }
+
+  test('Today leads back to the bill, at the time of its care', async () => {
+    const { app } = await killOnPrescriptionStep();
+    setFakeTime(app.device, '2027-01-08T15:00');
+    await showScreens(app);
+
+    await tapButton('Finish the interrupted bill');
+    await tapButton('Validate care');
+    await screen.findByText('Total');
+
+    await killScreens(app);
+    expect(await listVisits(app)).toMatchObject([
+      {
+        performedAt: '2027-01-08T09:00',
+        performedActs: [{ actCode: 'blood_draw' }],
+      },
+    ]);
+    expect(await listStoredInputs(app)).toEqual([]);
+  });
+
+  test('a new patient’s form keeps what was typed', async () => {
+    const { app } = await openNewPractice(backend);
+    await showScreens(app);
+    await tapButton('Quick bill');
+    await tapButton('New patient');
+    await fillField('Last name', 'Marchand');
+    await fillField('First name', 'Ode');
+    await killScreens(app);
+    await showScreens(app);
+
+    await tapButton('Quick bill');
+
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue(
+      'Ode',
+    );
+  });
+
+  test('the bill’s photo outlives those of abandoned forms', async () => {
+    const { app } = await killOnPrescriptionStep();
+    setFakeTime(app.device, '2027-01-20T09:00');
+
+    await transferPhotos(app.runtime);
+
+    expect(await app.services.photoStorage.listPhotoIds()).toHaveLength(1);
+  });
+
+  test('the bill can be discarded', async () => {
+    const { app } = await killOnPrescriptionStep();
+    await showScreens(app);
+    await tapButton('Finish the interrupted bill');
+
+    await tapButton('Close');
+    await tapButton('Discard');
+
+    await killScreens(app);
+    expect(await listStoredInputs(app)).toEqual([]);
+  });
+
+  test('erasing the patient erases the bill', async () => {
+    const { app, patient } = await killOnPrescriptionStep();
+
+    await app.runtime.runAction(deletePatient, patient.id);
+
+    expect(await listStoredInputs(app)).toEqual([]);
+  });
 });

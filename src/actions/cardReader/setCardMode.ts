@@ -8,7 +8,7 @@ import type { ActionContext } from '../Action';
 export async function setCardMode(
   { transaction }: ActionContext,
   invoiceId: string,
-  holders: CardHolder[],
+  holders: Pick<CardHolder, 'ssn'>[],
 ): Promise<void> {
   const invoice = await getRecord(transaction, 'invoice', invoiceId);
   if (

@@ -1,11 +1,12 @@
-import type { Patient, Prescription, VisitAct } from '../../api/schema';
+import type { Prescription, VisitAct } from '../../api/schema';
+import { getRecord } from '../../database/readRecords';
 import { listPrescriptions } from '../../database/repositories/prescriptions';
 import { listVisitsPlannedOn } from '../../database/repositories/round';
 import { getDatePart } from '../../domain/dates';
 import { createVisitAct } from '../../domain/visits/actChecklist';
 import type { CareDetails } from '../../domain/visits/careEntries';
 import { matchPlannedVisits } from '../../domain/visits/matchPlannedVisits';
-import type { CardHolder } from '../../services/CardReader';
+import type { QuickBillPatient } from '../../domain/visits/quickBillInput';
 import type { ActionContext } from '../Action';
 import { validateVisit } from '../billing/validateVisit';
 import { setCardMode } from '../cardReader/setCardMode';
@@ -14,15 +15,11 @@ import { createPrescription } from '../prescriptions/createPrescription';
 import { addVisit } from './addVisit';
 import { recordCare } from './recordCare';
 import { skipVisit } from './skipVisit';
-
-export interface QuickBillPatient {
-  patient: Patient;
-  isNewPatient: boolean;
-  /** Set when the patient was read from a card. */
-  cardHolder: CardHolder | null;
-}
+import { deleteUnfinishedQuickBill } from './unfinishedQuickBills';
 
 export interface QuickBill extends QuickBillPatient {
+  /** The id of the QuickBillInput that this bill completes. */
+  inputId: string;
   actCodes: string[];
   details: CareDetails;
   /** Null when the acts need no prescription, or are on one that is already recorded. */
@@ -73,15 +70,24 @@ export async function saveQuickBill(
     await createPrescription(context, prescription);
     prescriptions.unshift(prescription);
   }
-  const performedActs = bill.actCodes.map(actCode =>
+  const acts = bill.actCodes.map(actCode =>
     createVisitAct(actCode, prescriptions, getDatePart(details.performedAt)),
   );
 
-  const visitId = await findOrAddVisit(context, bill, performedActs);
-  await recordCare(context, visitId, { ...details, performedActs });
+  const visitId = await findOrAddVisit(context, bill, acts);
+  // The steps list an act once, whereas the visit may already hold it twice.
+  const visit = await getRecord(context.transaction, 'visit', visitId);
+  const addedActs = acts.filter(({ actCode }) =>
+    visit.performedActs.every(act => act.actCode !== actCode),
+  );
+  await recordCare(context, visitId, {
+    ...details,
+    performedActs: [...visit.performedActs, ...addedActs],
+  });
   const invoiceId = await validateVisit(context, visitId);
   if (cardHolder !== null) {
     await setCardMode(context, invoiceId, [cardHolder]);
   }
+  await deleteUnfinishedQuickBill(context, bill.inputId);
   return invoiceId;
 }

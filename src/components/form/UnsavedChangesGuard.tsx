@@ -11,8 +11,10 @@ import { ConfirmSheet } from '../ConfirmSheet';
  */
 export function UnsavedChangesGuard({
   isActive,
+  onDiscard,
 }: {
   isActive: boolean;
+  onDiscard?: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,7 +32,10 @@ export function UnsavedChangesGuard({
       message={t('unsavedChanges.message')}
       confirmLabel={t('unsavedChanges.confirm')}
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

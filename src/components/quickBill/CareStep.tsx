@@ -10,6 +10,7 @@ import {
 } from '../../domain/visits/actChecklist';
 import { getDefaultTravel } from '../../domain/visits/careEntries';
 import type { CareDetails } from '../../domain/visits/careEntries';
+import type { QuickBillCare } from '../../domain/visits/quickBillInput';
 import { useActCatalogue } from '../../hooks/useActCatalogue';
 import { useQuery } from '../../hooks/useQuery';
 import { formatFullName } from '../../utils/names';
@@ -21,13 +22,6 @@ import { CareDetailFields } from '../visits/CareDetailFields';
 import { PatientNotices } from '../visits/PatientNotices';
 import { useTravelSummary } from '../visits/TravelField';
 import { QuickBillStep } from './QuickBillStep';
-
-export interface QuickBillCare {
-  actCodes: string[];
-  details: CareDetails;
-  /** The nurse has a prescription to record, although none of the acts lacks one. */
-  hasNewPrescription: boolean;
-}
 
 interface CareStepProps {
   patient: Patient;

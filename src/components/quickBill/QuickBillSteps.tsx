@@ -1,53 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { saveQuickBill } from '../../actions/visits/saveQuickBill';
-import type { QuickBillPatient } from '../../actions/visits/saveQuickBill';
-import type { Patient } from '../../api/schema';
-import { toLocalDateTime } from '../../domain/dates';
+import { deleteUnfinishedQuickBill } from '../../actions/visits/unfinishedQuickBills';
 import { toNewPrescription } from '../../domain/prescriptions/prescriptionFormSchema';
 import type { PrescriptionFormValues } from '../../domain/prescriptions/prescriptionFormSchema';
 import { getDefaultTravel } from '../../domain/visits/careEntries';
+import type {
+  QuickBillInput,
+  QuickBillPatient,
+} from '../../domain/visits/quickBillInput';
+import { useEntryAction } from '../../hooks/useEntryAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 import type { RootNavigation } from '../../navigation/types';
 import { UnsavedChangesGuard } from '../form/UnsavedChangesGuard';
 import { CareStep } from './CareStep';
-import type { QuickBillCare } from './CareStep';
 import { PatientStep } from './PatientStep';
 import { PrescriptionStep } from './PrescriptionStep';
+import { QuickBillAutosave } from './QuickBillAutosave';
 import { usePatientChoice } from './usePatientChoice';
 import { useQuickPrescription } from './useQuickPrescription';
 
 /** Holds the input of all three steps, so that going back loses none of it. */
-export function QuickBillSteps({
-  initialPatient,
+export const QuickBillSteps = memo(function QuickBillStepsContent({
+  initialInput,
 }: {
-  initialPatient: Patient | null;
+  initialInput: QuickBillInput;
 }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const {
     runAction,
     services: { clock },
   } = useRuntime();
-  const [subject, setSubject] = useState<QuickBillPatient | null>(
-    initialPatient && {
-      patient: initialPatient,
-      isNewPatient: false,
-      cardHolder: null,
-    },
+  const deleteInput = useEntryAction(deleteUnfinishedQuickBill);
+  const { id } = initialInput;
+  const [subject, setSubject] = useState(initialInput.subject);
+  const [isOnPrescription, setIsOnPrescription] = useState(
+    initialInput.isOnPrescription,
   );
-  const [isOnPrescription, setIsOnPrescription] = useState(false);
-  const [care, setCare] = useState<QuickBillCare>({
-    actCodes: [],
-    hasNewPrescription: false,
-    details: {
-      performedAt: toLocalDateTime(clock.getNow()),
-      careLocation: 'home',
-      travel: initialPatient?.usualTravel ?? null,
-      isUrgent: false,
-    },
-  });
+  const [care, setCare] = useState(initialInput.care);
+  const [isSaved, setIsSaved] = useState(false);
 
   function choosePatient(choice: QuickBillPatient): void {
     const travel = getDefaultTravel(care.details, choice.patient);
@@ -62,16 +55,25 @@ export function QuickBillSteps({
       const invoiceId = await runAction(saveQuickBill, {
         ...subject,
         ...care,
+        inputId: id,
         prescription:
           values &&
           toNewPrescription(subject.patient.id, values, clock.getNow()),
       });
+      setIsSaved(true);
       navigation.replace('BillReview', { invoiceId });
     }
   }
 
-  const patientChoice = usePatientChoice(choosePatient);
-  const prescription = useQuickPrescription(care.details, saveBill);
+  const patientChoice = usePatientChoice(
+    initialInput.newPatient,
+    choosePatient,
+  );
+  const prescription = useQuickPrescription(
+    initialInput.prescription,
+    care.details,
+    saveBill,
+  );
   const finishCare = useTask(async (prescribedCodes: string[]) => {
     if (prescribedCodes.length === 0) {
       await saveBill(null);
@@ -80,8 +82,7 @@ export function QuickBillSteps({
       setIsOnPrescription(true);
     }
   });
-  const hasInput =
-    patientChoice.form.formState.isDirty || care.actCodes.length > 0;
+  const hasInput = patientChoice.hasInput || care.actCodes.length > 0;
   const isSaving = finishCare.isRunning || prescription.submit.isRunning;
 
   return (
@@ -104,7 +105,20 @@ export function QuickBillSteps({
           onBack={() => setIsOnPrescription(false)}
         />
       )}
-      <UnsavedChangesGuard isActive={hasInput && !isSaving} />
+      {!isSaving && !isSaved && (
+        <>
+          <QuickBillAutosave
+            steps={{ id, subject, isOnPrescription, care }}
+            patientChoice={patientChoice}
+            prescription={prescription}
+            hasInput={hasInput}
+          />
+          <UnsavedChangesGuard
+            isActive={hasInput}
+            onDiscard={() => deleteInput(id)}
+          />
+        </>
+      )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
+import { dequal } from 'dequal';
 import { useState } from 'react';
-import type { QuickBillPatient } from '../../actions/visits/saveQuickBill';
 import type { Patient } from '../../api/schema';
 import { findPatientOfCard } from '../../database/repositories/cardPatients';
 import {
@@ -7,6 +7,10 @@ import {
   toNewPatient,
   toPatientFormInput,
 } from '../../domain/patients/patientFormSchema';
+import type {
+  QuickBillInput,
+  QuickBillPatient,
+} from '../../domain/visits/quickBillInput';
 import { useToday } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
@@ -16,7 +20,9 @@ import { fillFromCard } from '../patients/fillFromCard';
 import type { PatientFormProps } from '../patients/PatientFormProps';
 
 export interface PatientChoice extends PatientFormProps {
+  hasInput: boolean;
   isCreating: boolean;
+  cardHolder: QuickBillPatient['cardHolder'];
   setIsCreating: (isCreating: boolean) => void;
   pickPatient: (patient: Patient) => void;
   /** Picks the holder's record, or else opens the form filled from the card. */
@@ -26,14 +32,15 @@ export interface PatientChoice extends PatientFormProps {
 
 /** The state of the patient step. A new patient is stored only with the bill. */
 export function usePatientChoice(
+  initialState: QuickBillInput['newPatient'],
   onChoose: (choice: QuickBillPatient) => void,
 ): PatientChoice {
   const { database, services } = useRuntime();
-  const [isCreating, setIsCreating] = useState(false);
-  const [cardHolder, setCardHolder] = useState<CardHolder | null>(null);
+  const [isCreating, setIsCreating] = useState(initialState.isCreating);
+  const [cardHolder, setCardHolder] = useState(initialState.cardHolder);
   const { form, submit } = useValidatedForm({
     schema: createPatientFormSchema(useToday()),
-    defaultValues: toPatientFormInput(null),
+    defaultValues: initialState.values,
     async onSubmit(values) {
       const patient = toNewPatient(values, services.clock.getNow());
       onChoose({ patient, isNewPatient: true, cardHolder });
@@ -44,7 +51,7 @@ export function usePatientChoice(
     const patient = await findPatientOfCard(database.reader, holder);
     if (patient === null) {
       setCardHolder(holder);
-      form.reset();
+      form.reset(toPatientFormInput(null));
       fillFromCard(form, holder);
       setIsCreating(true);
     } else {
@@ -54,7 +61,11 @@ export function usePatientChoice(
 
   return {
     form,
+    hasInput:
+      form.formState.isDirty ||
+      !dequal(initialState.values, toPatientFormInput(null)),
     isCreating,
+    cardHolder,
     setIsCreating,
     pickPatient: patient =>
       onChoose({ patient, isNewPatient: false, cardHolder: null }),

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { getDatePart, getTimePart } from '../../domain/dates';
 import {
   createActInput,
-  createPrescriptionFormInput,
   prescriptionFormSchema,
 } from '../../domain/prescriptions/prescriptionFormSchema';
 import type { PrescriptionFormValues } from '../../domain/prescriptions/prescriptionFormSchema';
 import type { CareDetails } from '../../domain/visits/careEntries';
 import { floorToQuarterHour } from '../../domain/visits/floorToQuarterHour';
+import type { QuickBillInput } from '../../domain/visits/quickBillInput';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { Task } from '../../hooks/useTask';
 import type { PrescriptionFormProps } from '../prescriptions/PrescriptionFormProps';
@@ -15,6 +15,7 @@ import type { PrescriptionFormProps } from '../prescriptions/PrescriptionFormPro
 export interface QuickPrescription extends PrescriptionFormProps {
   submit: Task<[]>;
   isSeries: boolean;
+  prescribedCodes: string[];
   selectSeries: (isSeries: boolean) => void;
   /** Makes the prescription list actCodes and start on the day of care. */
   prescribeActs: (actCodes: string[]) => void;
@@ -22,18 +23,18 @@ export interface QuickPrescription extends PrescriptionFormProps {
 
 /** The state of the prescription step. An isolated act is a prescription of one day. */
 export function useQuickPrescription(
+  initialState: QuickBillInput['prescription'],
   { performedAt, careLocation }: CareDetails,
   onSubmit: (values: PrescriptionFormValues) => Promise<void>,
 ): QuickPrescription {
   const careDate = getDatePart(performedAt);
-  const [isSeries, setIsSeries] = useState(false);
-  const [prescribedCodes, setPrescribedCodes] = useState<string[]>([]);
+  const [isSeries, setIsSeries] = useState(initialState.isSeries);
+  const [prescribedCodes, setPrescribedCodes] = useState(
+    initialState.prescribedCodes,
+  );
   const { form, submit } = useValidatedForm({
     schema: prescriptionFormSchema,
-    defaultValues: {
-      ...createPrescriptionFormInput(careDate),
-      durationDays: '1',
-    },
+    defaultValues: initialState.values,
     onSubmit,
   });
   const { getValues, setValue } = form;
@@ -58,6 +59,7 @@ export function useQuickPrescription(
     form,
     submit,
     isSeries,
+    prescribedCodes,
     selectSeries(asSeries) {
       if (asSeries !== isSeries) {
         setIsSeries(asSeries);

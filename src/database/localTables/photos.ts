@@ -13,6 +13,4 @@ export interface PhotoTables {
     status: PhotoStatus;
     storedAt: string;
   };
-  /** Visit plans to compute again once the other phones' prescriptions have been pulled. */
-  pendingPlan: { patientId: string; fromDate: string };
 }

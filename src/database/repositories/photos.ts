@@ -55,6 +55,7 @@ export async function listObsoletePhotoIds(
   const unsavedLimit = addLocalDays(today, -UNSAVED_RETENTION_DAYS);
   const uploadedLimit = addLocalDays(today, -UPLOADED_RETENTION_DAYS);
   const isUnlisted = sql<boolean>`photoId not in (select value from json_each(prescription.photoIds))`;
+  const isInQuickBill = sql<boolean>`photoId in (select value from unfinishedQuickBill, json_each(input, '$.prescription.values.photoIds'))`;
   // The server undoes a deletion if another phone has billed the care.
   const unsentDeletions = reader
     .selectFrom('outbox')
@@ -68,11 +69,9 @@ export async function listObsoletePhotoIds(
     .select('photoId')
     .where(builder =>
       builder.or([
-        builder('storedPhoto.status', '=', 'captured').and(
-          'storedAt',
-          '<',
-          unsavedLimit,
-        ),
+        builder('storedPhoto.status', '=', 'captured')
+          .and('storedAt', '<', unsavedLimit)
+          .and(builder.not(isInQuickBill)),
         builder('storedPhoto.status', '!=', 'captured')
           .and(isUnlisted)
           .and(builder.not(builder.exists(unsentDeletions))),

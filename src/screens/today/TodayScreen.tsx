@@ -9,6 +9,7 @@ import { Screen, screenContentStyle } from '../../components/Screen';
 import { DateSwitcher } from '../../components/today/DateSwitcher';
 import { Round } from '../../components/today/Round';
 import { TodayHeader } from '../../components/today/TodayHeader';
+import { UnfinishedQuickBillFlag } from '../../components/today/UnfinishedQuickBillFlag';
 import { UnvalidatedVisitsFlag } from '../../components/today/UnvalidatedVisitsFlag';
 import { listDueReminders } from '../../database/repositories/reminders';
 import { listRound } from '../../database/repositories/round';
@@ -70,6 +71,7 @@ export function TodayScreen({
         <Round {...round.data}>
           {round.data.date === today && (
             <>
+              <UnfinishedQuickBillFlag />
               <DueReminders entries={dueReminders} />
               <UnvalidatedVisitsFlag onSelectDate={selectDate} />
               {visits.length > 0 && <NotificationPrompt />}

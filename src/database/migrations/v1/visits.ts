@@ -25,4 +25,12 @@ export const visitsStatements: string[] = [
   'create index visit_slotAt on visit (patientId, slotAt)',
   'create index visit_patientId_performedAt on visit (patientId, performedAt)',
   'create index visit_status on visit (status, plannedAt)',
+  `create table unfinishedQuickBill (
+    id text primary key,
+    patientId text,
+    input text not null
+  ) strict`,
+  `create trigger unfinishedQuickBill_erase after delete on patient begin
+    delete from unfinishedQuickBill where patientId = old.id;
+  end`,
 ];
