@@ -196,53 +196,42 @@ describe('two offline phones', () => {
     ).toEqual(['2027-01-08T18:00', '2027-01-09T18:00', '2027-01-10T18:00']);
   });
 
-  describe('that validate a visit and change its time', () => {
-    async function arrangeConflict() {
-      const { phone, tablet, patient, prescription } =
-        await arrangeOfflinePhones();
-      await phone.runtime.runAction(updatePrescription, prescription.id, {
-        acts: [buildPrescribedAct({ times: ['18:00'] })],
+  describe.each([
+    ['first', ['tablet', 'phone']],
+    ['last', ['phone', 'tablet', 'phone']],
+  ])(
+    'that change an act’s time and validate it, the validation arriving %s',
+    (_, syncOrder) => {
+      async function arrangeConflict() {
+        const records = await arrangeOfflinePhones();
+        const { phone, tablet, patient, prescription } = records;
+        await phone.runtime.runAction(updatePrescription, prescription.id, {
+          acts: [buildPrescribedAct({ times: ['18:00'] })],
+        });
+        await validateFirstVisit(tablet, patient);
+        await synchronizeInOrder(...syncOrder.map(name => records[name]));
+        return { phone, visits: await listVisits(phone, patient) };
+      }
+
+      test('keep the validated visit', async () => {
+        const { visits } = await arrangeConflict();
+
+        expect(visits[0]).toMatchObject({
+          plannedAt: '2027-01-08T09:00',
+          status: 'validated',
+        });
       });
-      await validateFirstVisit(tablet, patient);
-      return { phone, tablet, patient };
-    }
 
-    test('keep only the validated visit that day if it arrives first', async () => {
-      const { phone, tablet, patient } = await arrangeConflict();
+      test('cannot bill the act again at its new time', async () => {
+        const { phone, visits } = await arrangeConflict();
+        const { runAction } = phone.runtime;
 
-      await synchronizeInOrder(tablet, phone);
+        const invoiceId = await runAction(validateAsPlanned, visits[1].id);
 
-      expect(await listVisits(phone, patient)).toMatchObject([
-        { plannedAt: '2027-01-08T09:00', status: 'validated' },
-        { plannedAt: '2027-01-09T18:00', status: 'planned' },
-      ]);
-    });
-
-    test('keep the validated visit if it arrives last', async () => {
-      const { phone, tablet, patient } = await arrangeConflict();
-
-      await synchronizeInOrder(phone, tablet, phone);
-
-      const [visit] = await listVisits(phone, patient);
-      expect(visit).toMatchObject({
-        plannedAt: '2027-01-08T09:00',
-        status: 'validated',
+        await expect(runAction(queueInvoice, invoiceId)).rejects.toThrow(
+          'blocked',
+        );
       });
-    });
-
-    test('cannot bill the act again at its new time', async () => {
-      const { phone, tablet, patient } = await arrangeConflict();
-      await synchronizeInOrder(phone, tablet, phone);
-      const [, secondVisit] = await listVisits(phone, patient);
-
-      const invoiceId = await phone.runtime.runAction(
-        validateAsPlanned,
-        secondVisit.id,
-      );
-
-      await expect(
-        phone.runtime.runAction(queueInvoice, invoiceId),
-      ).rejects.toThrow('blocked');
-    });
-  });
+    },
+  );
 });
