@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net/mail"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -32,10 +31,6 @@ type profile struct {
 	ProfessionalID string
 	Rpps           *string
 	Zone           api.TravelZone
-}
-
-func normalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(email))
 }
 
 func validateEmail(email string) error {

@@ -15,6 +15,7 @@ import (
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/apierror"
 	"chevet.fr/server/internal/audit"
+	"chevet.fr/server/internal/identity"
 	"chevet.fr/server/internal/ratelimit"
 )
 
@@ -45,7 +46,7 @@ func (handler *Handler) RequestPasswordReset(ctx context.Context, request api.Re
 	if err := handler.limitClientAddress(ctx); err != nil {
 		return nil, err
 	}
-	email := normalizeEmail(request.Body.Email)
+	email := identity.NormalizeEmail(request.Body.Email)
 	if err := handler.limiter.Consume(ctx, resetRequestsRule, email); err != nil {
 		return nil, err
 	}
@@ -70,13 +71,13 @@ func (handler *Handler) RequestPasswordReset(ctx context.Context, request api.Re
 
 // VerifyPasswordReset lets the app refuse a wrong code before it asks for the new password.
 func (handler *Handler) VerifyPasswordReset(ctx context.Context, request api.VerifyPasswordResetRequestObject) (api.VerifyPasswordResetResponseObject, error) {
-	_, err := handler.checkResetCode(ctx, normalizeEmail(request.Body.Email), request.Body.Code)
+	_, err := handler.checkResetCode(ctx, identity.NormalizeEmail(request.Body.Email), request.Body.Code)
 	return api.VerifyPasswordReset204Response{}, err
 }
 
 // CompletePasswordReset consumes the code, replaces the password and signs this phone in.
 func (handler *Handler) CompletePasswordReset(ctx context.Context, request api.CompletePasswordResetRequestObject) (api.CompletePasswordResetResponseObject, error) {
-	email := normalizeEmail(request.Body.Email)
+	email := identity.NormalizeEmail(request.Body.Email)
 	resetID, err := handler.checkResetCode(ctx, email, request.Body.Code)
 	if err != nil {
 		return nil, err

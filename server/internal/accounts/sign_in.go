@@ -12,6 +12,7 @@ import (
 	"chevet.fr/server/internal/apierror"
 	"chevet.fr/server/internal/audit"
 	"chevet.fr/server/internal/database"
+	"chevet.fr/server/internal/identity"
 	"chevet.fr/server/internal/passwords"
 	"chevet.fr/server/internal/ratelimit"
 )
@@ -25,7 +26,7 @@ var (
 
 // SignUp creates an account and opens its first session.
 func (handler *Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (api.SignUpResponseObject, error) {
-	email := normalizeEmail(request.Body.Email)
+	email := identity.NormalizeEmail(request.Body.Email)
 	if err := validateEmail(email); err != nil {
 		return nil, err
 	}
@@ -56,7 +57,7 @@ func (handler *Handler) LogIn(ctx context.Context, request api.LogInRequestObjec
 	if err := handler.limitClientAddress(ctx); err != nil {
 		return nil, err
 	}
-	email := normalizeEmail(request.Body.Email)
+	email := identity.NormalizeEmail(request.Body.Email)
 	owner, err := findNurseByEmail(ctx, handler.database, email)
 	if err != nil {
 		return nil, err

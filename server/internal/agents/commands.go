@@ -13,6 +13,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
+	"chevet.fr/server/internal/identity"
 	"chevet.fr/server/internal/passwords"
 )
 
@@ -24,7 +25,7 @@ func (handler *Handler) RunCreateCommand(ctx context.Context, args []string, std
 	if len(args) != 2 {
 		return errors.New("usage: create-agent EMAIL NAME, with the password on standard input")
 	}
-	email, name := normalizeEmail(args[0]), strings.TrimSpace(args[1])
+	email, name := identity.NormalizeEmail(args[0]), strings.TrimSpace(args[1])
 	if address, err := mail.ParseAddress(email); err != nil || address.Address != email {
 		return fmt.Errorf("EMAIL is %q, expected an address of the form name@domain", email)
 	}
@@ -53,7 +54,7 @@ func (handler *Handler) RunDisableCommand(ctx context.Context, args []string, _ 
 	if len(args) != 1 {
 		return errors.New("usage: disable-agent EMAIL")
 	}
-	email := normalizeEmail(args[0])
+	email := identity.NormalizeEmail(args[0])
 	result := handler.database.WithContext(ctx).Model(&agent{}).Where("email = ?", email).Update("is_disabled", true)
 	if result.Error != nil {
 		return fmt.Errorf("disable agent %s: %w", email, result.Error)

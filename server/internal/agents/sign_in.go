@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -54,8 +53,8 @@ func NewHandler(database *gorm.DB, limiter *ratelimit.Limiter, secret string) *H
 
 // LogInAgent returns a token. An unknown address, a disabled agent and a wrong password get the same answer.
 func (handler *Handler) LogInAgent(ctx context.Context, request api.LogInAgentRequestObject) (api.LogInAgentResponseObject, error) {
-	email := normalizeEmail(request.Body.Email)
-	if err := handler.limiter.Consume(ctx, attemptsPerAddressRule, identity.GetClientAddress(ctx)); err != nil {
+	email := identity.NormalizeEmail(request.Body.Email)
+	if err := handler.limiter.Consume(ctx, attemptsPerAddressRule, ratelimit.GetAddressSubject(identity.GetClientAddress(ctx))); err != nil {
 		return nil, err
 	}
 	if err := handler.limiter.Consume(ctx, attemptsPerEmailRule, email); err != nil {
@@ -93,8 +92,4 @@ func (handler *Handler) AuthenticateAgent(ctx context.Context, token string) (id
 		return identity.Principal{}, fmt.Errorf("check agent %s: %w", principal.ID, err)
 	}
 	return principal, nil
-}
-
-func normalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(email))
 }
