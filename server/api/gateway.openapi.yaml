@@ -37,7 +37,7 @@ paths:
         - { name: since, in: query, required: true, description: 'Empty for the first page.', allowEmptyValue: true, schema: { type: string } }
       responses:
         '200':
-          description: One page.
+          description: One page, of at most 32 MiB.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/EventPage' }

@@ -19,9 +19,10 @@ import (
 )
 
 const (
-	maxResponseBytes   = 32 << 20
-	maxIdleConnections = 64
-	idleTimeout        = 90 * time.Second
+	idempotencyKeyHeader = "Idempotency-Key"
+	maxResponseBytes     = 32 << 20
+	maxIdleConnections   = 64
+	idleTimeout          = 90 * time.Second
 )
 
 var (
@@ -47,7 +48,7 @@ func NewClient(baseURL, token string, timeout time.Duration) *Client {
 // SubmitClaim sends a submission. Repeating it is harmless and returns the first reply.
 func (client *Client) SubmitClaim(ctx context.Context, submission Submission) (api.SendReply, error) {
 	key := fmt.Sprintf("%s:%d:%d", submission.NurseID, submission.Number, submission.Revision)
-	body, err := client.postJSON(ctx, "/submissions", http.Header{"Idempotency-Key": {key}}, submission)
+	body, err := client.postJSON(ctx, "/submissions", http.Header{idempotencyKeyHeader: {key}}, submission)
 	if err != nil {
 		return api.SendReply{}, err
 	}
@@ -112,7 +113,7 @@ func (client *Client) sendRequest(ctx context.Context, method, path string, head
 	switch {
 	case err != nil:
 		return nil, fmt.Errorf("%w: read the response to %s %s: %w", ErrUnavailable, method, path, err)
-	case response.StatusCode == http.StatusUnprocessableEntity:
+	case response.StatusCode == http.StatusUnprocessableEntity && header.Get(idempotencyKeyHeader) != "":
 		return nil, ErrKeyReused
 	case response.StatusCode != http.StatusOK:
 		return nil, fmt.Errorf("%w: %s %s returned status %d", ErrUnavailable, method, path, response.StatusCode)

@@ -39,13 +39,17 @@ func decodeResponse[Message any](schemaName string, body []byte) (Message, error
 func decodeEventPage(body []byte) (EventPage, error) {
 	var encodedPage struct {
 		Events  []json.RawMessage `json:"events"`
-		Cursor  string            `json:"cursor"`
+		Cursor  *string           `json:"cursor"`
 		HasMore bool              `json:"hasMore"`
 	}
 	if err := json.Unmarshal(body, &encodedPage); err != nil {
 		return EventPage{}, fmt.Errorf("%w: decode a page of events: %w", ErrUnavailable, err)
 	}
-	page := EventPage{Cursor: encodedPage.Cursor, HasMore: encodedPage.HasMore}
+	if encodedPage.Cursor == nil {
+		// Storing an empty cursor would replay every event.
+		return EventPage{}, fmt.Errorf("%w: a page of events has no cursor", ErrUnavailable)
+	}
+	page := EventPage{Cursor: *encodedPage.Cursor, HasMore: encodedPage.HasMore}
 	for _, content := range encodedPage.Events {
 		if event, err := decodeMessage[Event]("Event", content); err != nil {
 			page.InvalidEvents = append(page.InvalidEvents, InvalidEvent{Content: content, Reason: err.Error()})

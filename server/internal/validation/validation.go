@@ -3,6 +3,8 @@ package validation
 
 import (
 	"errors"
+	"fmt"
+	"regexp"
 	"strconv"
 	"strings"
 	"time"
@@ -14,13 +16,18 @@ import (
 )
 
 const (
-	localDateTimeLayout = "2006-01-02T15:04"
-	canonicalUUIDLength = 36
+	localDateTimeLayout  = "2006-01-02T15:04"
+	localDateTimePattern = `^\d{4}-\d\d-\d\dT\d\d:\d\d$`
+	maxYear              = 9999
+	canonicalUUIDLength  = 36
 )
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateUUID))
-	openapi3.DefineStringFormatValidator("local-date-time", openapi3.NewCallbackValidator(validateLocalDateTime))
+	// The library's own formats accept year 0, which PostgreSQL refuses, and times that encoding/json refuses.
+	defineTimeFormat("date", time.DateOnly, openapi3.FormatOfStringDate, "YYYY-MM-DD")
+	defineTimeFormat("date-time", time.RFC3339, openapi3.FormatOfStringDateTime, "RFC 3339")
+	defineTimeFormat("local-date-time", localDateTimeLayout, localDateTimePattern, "YYYY-MM-DDTHH:mm")
 }
 
 func validateUUID(text string) error {
@@ -30,11 +37,16 @@ func validateUUID(text string) error {
 	return nil
 }
 
-func validateLocalDateTime(text string) error {
-	if _, err := time.Parse(localDateTimeLayout, text); err != nil || len(text) != len(localDateTimeLayout) {
-		return errors.New("expected YYYY-MM-DDTHH:mm")
-	}
-	return nil
+// defineTimeFormat needs pattern because time.Parse also accepts a one-digit hour.
+func defineTimeFormat(name, layout, pattern, description string) {
+	expression := regexp.MustCompile(pattern)
+	openapi3.DefineStringFormatValidator(name, openapi3.NewCallbackValidator(func(text string) error {
+		parsed, err := time.Parse(layout, text)
+		if year := parsed.UTC().Year(); err != nil || year < 1 || year > maxYear || !expression.MatchString(text) {
+			return fmt.Errorf("expected an existing date in the format %s", description)
+		}
+		return nil
+	}))
 }
 
 // ValidateValue returns nil, or an error whose Field is the dotted path of the
