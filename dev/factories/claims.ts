@@ -2,6 +2,7 @@ import type {
   InvoiceEvent,
   InvoicePrescription,
   InvoiceRejection,
+  Payment,
 } from '../../src/api/schema';
 import type { Claim } from '../../src/domain/claims/balances';
 import { createId } from '../../src/domain/identifiers/recordIds';
@@ -16,7 +17,21 @@ export function buildClaim(overrides: Partial<Claim> = {}): Claim {
     status: 'sent',
     mode: 'card',
     queuedAt: '2027-01-08T12:00:00.000Z',
-    patientPaidCents: 0,
+    directPayments: [],
+    ...overrides,
+  };
+}
+
+export function buildDirectPayment(overrides: Partial<Payment> = {}): Payment {
+  return {
+    id: createId(),
+    invoiceId: null,
+    invoiceNumber: null,
+    remittanceId: null,
+    payer: 'patient',
+    method: 'cheque',
+    amountCents: 402,
+    paidOn: '2027-01-08',
     ...overrides,
   };
 }

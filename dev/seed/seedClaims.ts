@@ -1,4 +1,4 @@
-import { recordPatientPayment } from '../../src/actions/claims/patientPayments';
+import { recordDirectPayment } from '../../src/actions/claims/directPayments';
 import type { Invoice } from '../../src/api/schema';
 import { listClaimsByStatus } from '../../src/database/repositories/claimLists';
 import { sumUnmatchedPayments } from '../../src/database/repositories/unmatchedPayments';
@@ -126,7 +126,8 @@ export async function seedClaims(
     DAYS_TO_PAYMENT,
   )) {
     if (patientShareCents > 0) {
-      await runtime.runAction(recordPatientPayment, id, {
+      await runtime.runAction(recordDirectPayment, id, {
+        payer: 'patient',
         amountCents: patientShareCents,
         method: 'cheque',
         paidOn: careDate,

@@ -22,9 +22,10 @@ CREATE TABLE invoices (
     created_at timestamptz NOT NULL,
     queued_at timestamptz,
     paper_sheet_sent_on date,
+    write_offs jsonb NOT NULL DEFAULT '[]',
     rejections jsonb NOT NULL DEFAULT '[]',
     events jsonb NOT NULL DEFAULT '[]',
-    paid_cents integer NOT NULL DEFAULT 0,
+    paid_cents bigint NOT NULL DEFAULT 0,
     paid_on date,
     version bigint NOT NULL,
     PRIMARY KEY (nurse_id, id)
@@ -53,7 +54,8 @@ CREATE TABLE payments (
     remittance_id uuid,
     payer text NOT NULL,
     method text NOT NULL,
-    amount_cents integer NOT NULL,
+    -- The unexplained part of a remittance is a sum of items, which can exceed an integer.
+    amount_cents bigint NOT NULL,
     paid_on date NOT NULL,
     version bigint NOT NULL,
     PRIMARY KEY (nurse_id, id)

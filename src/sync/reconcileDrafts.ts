@@ -1,4 +1,5 @@
 import type { ActionContext } from '../actions/Action';
+import { detachOrphanedPayments } from '../actions/claims/detachOrphanedPayments';
 import { relinkInvoice } from '../actions/sync/relinkInvoice';
 import type { Mutation } from '../api/schema';
 import { insertRows } from '../database/bulkStatements';
@@ -57,6 +58,7 @@ async function reconcilePatient(
   for (const invoiceId of invoiceIds) {
     await relinkInvoice(context, patientId, invoiceId);
   }
+  await detachOrphanedPayments(context, [...invoiceIds]);
 }
 
 /**

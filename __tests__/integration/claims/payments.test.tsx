@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
 import { waitUntil } from '../../../dev/stack/waitUntil';
-import { recordPatientPayment } from '../../../src/actions/claims/patientPayments';
+import { recordDirectPayment } from '../../../src/actions/claims/directPayments';
 import { setUpBackend } from '../harness/backend';
 import { fillField, tapButton, tapControl } from '../harness/gestures';
 import { openSentClaim, showClaimDetail, showClaimsTab } from './claimFixtures';
@@ -9,6 +9,7 @@ import { openSentClaim, showClaimDetail, showClaimsTab } from './claimFixtures';
 const backend = setUpBackend();
 const WITHOUT_INSURER = { complementaryId: null, memberNo: null };
 const FULL_CASH_PAYMENT = {
+  payer: 'patient',
   amountCents: 402,
   method: 'cash',
   paidOn: '2027-01-08',
@@ -68,7 +69,7 @@ test('records part of the patient’s share, typed with a decimal comma', async 
 test('refuses a payment above what the patient owes', async () => {
   const { app, invoiceId } = await openSentClaim(backend, WITHOUT_INSURER);
 
-  const recording = app.runtime.runAction(recordPatientPayment, invoiceId, {
+  const recording = app.runtime.runAction(recordDirectPayment, invoiceId, {
     ...FULL_CASH_PAYMENT,
     amountCents: 403,
   });
@@ -79,7 +80,7 @@ test('refuses a payment above what the patient owes', async () => {
 test('makes the share due again when the patient’s payment is deleted', async () => {
   const { app, invoiceId } = await openSentClaim(backend, WITHOUT_INSURER);
   await app.runtime.runAction(
-    recordPatientPayment,
+    recordDirectPayment,
     invoiceId,
     FULL_CASH_PAYMENT,
   );
@@ -99,7 +100,7 @@ test('shares a receipt as a PDF once the patient has paid', async () => {
     lastName: 'Nguyễn-Łęcka',
   });
   await app.runtime.runAction(
-    recordPatientPayment,
+    recordDirectPayment,
     invoiceId,
     FULL_CASH_PAYMENT,
   );

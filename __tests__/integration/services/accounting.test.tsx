@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
 import { createExpense } from '../../../src/actions/accounting/expenses';
-import { recordPatientPayment } from '../../../src/actions/claims/patientPayments';
+import { recordDirectPayment } from '../../../src/actions/claims/directPayments';
 import { setServiceActive } from '../../../src/actions/optionalServices/setServiceActive';
 import { openSentClaim, waitForInvoice } from '../claims/claimFixtures';
 import { setUpBackend } from '../harness/backend';
@@ -33,7 +33,8 @@ async function showPaidPractice() {
     amountCents: -165,
     paidOn: '2027-01-05',
   });
-  await app.runtime.runAction(recordPatientPayment, invoiceId, {
+  await app.runtime.runAction(recordDirectPayment, invoiceId, {
+    payer: 'patient',
     amountCents: 402,
     method: 'cash',
     paidOn: '2027-01-08',

@@ -85,6 +85,7 @@ components:
           createdAt,
           queuedAt,
           paperSheetSentOn,
+          writeOffs,
           rejections,
           events,
           paidCents,
@@ -112,9 +113,10 @@ components:
         createdAt: { type: string, format: date-time }
         queuedAt: { type: string, format: date-time, nullable: true }
         paperSheetSentOn: { type: string, format: date, nullable: true }
+        writeOffs: { type: array, maxItems: 3, items: { $ref: '#/components/schemas/WriteOff' }, default: [] }
         rejections: { type: array, maxItems: 2, items: { $ref: '#/components/schemas/InvoiceRejection' }, readOnly: true }
         events: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/InvoiceEvent' }, readOnly: true }
-        paidCents: { type: integer, minimum: -100000000, maximum: 100000000, readOnly: true, description: 'Received from the fund and the insurer.' }
+        paidCents: { type: integer, minimum: -100000000, maximum: 100000000, readOnly: true, description: 'Remitted by the fund and the insurer.' }
         paidOn: { type: string, format: date, nullable: true, readOnly: true, description: 'Date of their latest transfer.' }
     Remittance:
       description: One bank transfer from a payer. The phone writes only reconciledOn.
@@ -129,7 +131,7 @@ components:
         paidOn: { type: string, format: date, readOnly: true }
         reconciledOn: { type: string, format: date, nullable: true }
     Payment:
-      description: Money received for one invoice. The phone writes only a patient's payments.
+      description: Money received for one invoice. The phone writes only direct payments, whose remittanceId is null.
       type: object
       additionalProperties: false
       required: [id, invoiceId, invoiceNumber, remittanceId, payer, method, amountCents, paidOn]
@@ -154,6 +156,14 @@ components:
       properties:
         patient: { $ref: '#/components/schemas/InvoicePatient' }
         prescriptions: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/InvoicePrescription' } }
+    WriteOff:
+      description: The part of one payer's share that the nurse no longer expects.
+      type: object
+      additionalProperties: false
+      required: [payer, amountCents]
+      properties:
+        payer: { $ref: '#/components/schemas/Payer' }
+        amountCents: { type: integer, minimum: 1, maximum: 100000000 }
     InvoiceRejection:
       description: A payer's rejection that no later revision has answered.
       type: object
@@ -168,12 +178,13 @@ components:
       description: >-
         An entry of the log from which status, rejections, paidCents and paidOn are computed.
         A queued event holds what one revision bills one payer; 0 withdraws that payer's share.
+        A paid event is an item of a remittance, and a paid_directly event is an insurer's direct payment.
       type: object
       additionalProperties: false
       required: [id, type, revision, occurredAt, payer, rejectCode, rejectText, amountCents, paidOn]
       properties:
         id: { type: string, minLength: 1, maxLength: 120, description: 'Unique within the invoice.' }
-        type: { type: string, enum: [queued, sent, acknowledged, rejected, paid] }
+        type: { type: string, enum: [queued, sent, acknowledged, rejected, paid, paid_directly] }
         revision: { type: integer, minimum: 1, maximum: 1000 }
         occurredAt: { type: string, format: date-time }
         payer: { allOf: [{ $ref: '#/components/schemas/Payer' }], nullable: true }

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -73,6 +74,24 @@ func TestTheSweepDeliversAClaimThatNoPhoneSends(t *testing.T) {
 	assert.Len(t, f.gateway.listCalls(), 1)
 }
 
+func TestScenario25AClaimWhoseTaskIsArchivedIsDeliveredOnce(t *testing.T) {
+	f := startFixture(t, config.Environment{"CLAIM_SWEEP_INTERVAL": "1s"})
+	inspector, queueName := asynq.NewInspectorFromRedisClient(f.server.App.Redis), f.server.App.Config.RedisNamespace
+	require.NoError(t, inspector.PauseQueue(queueName))
+	invoice := f.queueInvoice(nil)
+	waitUntil(t, func() bool {
+		// The call fails until the first task creates the queue.
+		archivedCount, err := inspector.ArchiveAllPendingTasks(queueName)
+		return err == nil && archivedCount > 0
+	})
+	require.Empty(t, f.gateway.listCalls())
+
+	require.NoError(t, inspector.UnpauseQueue(queueName))
+
+	f.waitForStatus(invoice, "sent")
+	assert.Len(t, f.gateway.listCalls(), 1)
+}
+
 func TestAKeyThatTheGatewayHoldsWithOtherContentIsRejectedAsADuplicate(t *testing.T) {
 	f := startFixture(t, nil)
 	f.gateway.setStatus(http.StatusUnprocessableEntity)
@@ -133,4 +152,13 @@ func TestEligibilityReturnsThePayersAnswer(t *testing.T) {
 	response := f.nurse.Send(t, http.MethodPost, "/eligibility", records.Fields{"patient": billedPatient, "careDate": "2027-01-08"})
 
 	assert.JSONEq(t, `{"fund": null, "complementary": {"complementaryId": "1", "memberNo": "B2"}}`, string(response.Body))
+}
+
+func TestARefusedEligibilityRequestIsNoServerFault(t *testing.T) {
+	f := startFixture(t, nil)
+	f.gateway.setStatus(http.StatusUnprocessableEntity)
+
+	response := f.nurse.Send(t, http.MethodPost, "/eligibility", records.Fields{"patient": billedPatient, "careDate": "2027-01-08"})
+
+	assert.Equal(t, "gateway_unavailable", response.GetError(t).Code)
 }

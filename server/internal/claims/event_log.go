@@ -8,7 +8,6 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"chevet.fr/server/api"
-	"chevet.fr/server/internal/records"
 )
 
 // eventLog is an invoice's history. What is computed from it depends neither on
@@ -36,43 +35,17 @@ func (log *eventLog) addEvents(events ...api.InvoiceEvent) {
 	}
 }
 
-// shareState is where one payer stands with the latest revision that billed it.
-type shareState struct {
-	revision      int
-	billedCents   int
-	receivedCents int
-	status        api.InvoiceStatus
-	// statusEvent is the event that gave the share its status.
-	statusEvent api.InvoiceEvent
+func (log *eventLog) removeEvent(eventID string) {
+	*log = slices.DeleteFunc(*log, func(event api.InvoiceEvent) bool { return event.ID == eventID })
 }
 
-// shareProgress orders a share's statuses: an event never moves a share backwards.
-var shareProgress = []api.InvoiceStatus{
-	api.InvoiceStatusQueued, api.InvoiceStatusSent, api.InvoiceStatusAcknowledged, api.InvoiceStatusPaid, api.InvoiceStatusRejected,
-}
-
-func (log *eventLog) computeShareState(payer api.Payer) shareState {
-	payerEvents := slices.DeleteFunc(slices.Clone(*log), func(event api.InvoiceEvent) bool { return event.Payer == nil || *event.Payer != payer })
-	state := shareState{status: api.InvoiceStatusQueued}
-	for _, event := range payerEvents {
-		if event.Type == api.InvoiceEventTypeQueued && event.Revision > state.revision {
-			state.revision, state.billedCents = event.Revision, getValue(event.AmountCents)
-		}
-		if event.Type == api.InvoiceEventTypePaid {
-			state.receivedCents += getValue(event.AmountCents)
+func (log *eventLog) sumAmounts(eventType api.InvoiceEventType) (totalCents int) {
+	for _, event := range *log {
+		if event.Type == eventType {
+			totalCents += getValue(event.AmountCents)
 		}
 	}
-	for _, event := range payerEvents {
-		status := api.InvoiceStatus(event.Type)
-		if event.Revision == state.revision && slices.Index(shareProgress, status) > slices.Index(shareProgress, state.status) {
-			state.status, state.statusEvent = status, event
-		}
-	}
-	// A payer that has paid in full has nothing left to reject, as when its code means "already paid".
-	if state.status == api.InvoiceStatusRejected && state.receivedCents >= state.billedCents {
-		state.status = api.InvoiceStatusPaid
-	}
-	return state
+	return totalCents
 }
 
 func (log *eventLog) findLatestPaymentDate() *types.Date {
@@ -83,53 +56,6 @@ func (log *eventLog) findLatestPaymentDate() *types.Date {
 		}
 	}
 	return latest
-}
-
-// statusPrecedence picks the invoice's status among those of its shares.
-var statusPrecedence = []api.InvoiceStatus{
-	api.InvoiceStatusRejected, api.InvoiceStatusQueued, api.InvoiceStatusPaid, api.InvoiceStatusAcknowledged, api.InvoiceStatusSent,
-}
-
-func selectInvoiceStatus(shareStatuses []api.InvoiceStatus) api.InvoiceStatus {
-	for _, status := range statusPrecedence {
-		if slices.Contains(shareStatuses, status) {
-			return status
-		}
-	}
-	// No insurer is billed, so none owes anything.
-	return api.InvoiceStatusPaid
-}
-
-// computeServerFields returns the fields that follow from the event log. A draft stays a draft.
-func (claim *invoice) computeServerFields() records.Fields {
-	rejections := []api.InvoiceRejection{}
-	var shareStatuses []api.InvoiceStatus
-	paidCents := 0
-	for _, payer := range insurers {
-		share := claim.Events.computeShareState(payer)
-		paidCents += share.receivedCents
-		if share.billedCents == 0 {
-			continue
-		}
-		shareStatuses = append(shareStatuses, share.status)
-		if share.status == api.InvoiceStatusRejected {
-			rejections = append(rejections, api.InvoiceRejection{
-				Payer: payer, Revision: share.revision, RejectCode: getValue(share.statusEvent.RejectCode), RejectText: share.statusEvent.RejectText,
-			})
-		}
-	}
-	status := claim.Status
-	if status != api.InvoiceStatusDraft {
-		status = selectInvoiceStatus(shareStatuses)
-	}
-	return records.Fields{
-		"number":     claim.Number,
-		"status":     string(status),
-		"events":     append(eventLog{}, claim.Events...),
-		"rejections": rejections,
-		"paidCents":  paidCents,
-		"paidOn":     claim.Events.findLatestPaymentDate(),
-	}
 }
 
 // getValue returns the zero value for a nil pointer.

@@ -93,6 +93,10 @@ func (f fixture) pushRecord(entity api.EntityName, record records.Fields) string
 	return f.pushMutation(records.Fields{"entity": entity, "recordId": record["id"], "operation": "create", "fields": record})
 }
 
+func (f fixture) pushDeletion(entity api.EntityName, record records.Fields) string {
+	return f.pushMutation(records.Fields{"entity": entity, "recordId": record["id"], "operation": "delete", "fields": records.Fields{}})
+}
+
 // pushUpdate changes an invoice that the phone holds as previous.
 func (f fixture) pushUpdate(previous, changes records.Fields) string {
 	return f.pushMutation(records.Fields{"entity": "invoice", "recordId": previous["id"], "operation": "update", "fields": changes, "previous": previous})

@@ -66,10 +66,24 @@ func TestInvalidEventsAreKeptAndDoNotBlockTheOthers(t *testing.T) {
 		rejection.With(records.Fields{"nurseId": uuid.New()}),
 		rejection.With(records.Fields{"rejectText": "a\x00b"}),
 		rejection.With(records.Fields{"type": "remittance"}),
+		rejection.With(records.Fields{"occurredAt": "9999-12-31T23:00:00-05:00"}),
+		rejection.With(records.Fields{"type": "remittance", "remittance": records.Fields{"reference": "", "paidOn": "0000-01-01", "amountCents": 1, "items": []any{}}}),
 		f.buildRemittance(600, map[int]int{1: 600}))
 
 	var invalidEventCount int64
 	require.NoError(t, f.server.App.Database.Table("invalid_events").Count(&invalidEventCount).Error)
-	assert.EqualValues(t, 3, invalidEventCount)
+	assert.EqualValues(t, 5, invalidEventCount)
 	assert.Equal(t, "paid", f.reloadInvoice(invoice)["status"])
+}
+
+func TestItemsThatAddUpBeyond32BitsDoNotBlockTheStream(t *testing.T) {
+	f := startFixture(t, nil)
+	itemCents := map[int]int{}
+	for index := range 22 {
+		itemCents[index+1] = 100_000_000
+	}
+
+	f.gateway.emitEvents(t, f.buildRemittance(0, itemCents))
+
+	assert.Contains(t, f.listPayments("amountCents"), records.Fields{"amountCents": -2_200_000_000.0})
 }

@@ -27,6 +27,7 @@ type invoice struct {
 	PatientShareCents       int
 	Patient                 api.InvoicePatient
 	Prescriptions           []api.InvoicePrescription
+	WriteOffs               []api.WriteOff
 	Events                  eventLog
 }
 
@@ -44,8 +45,7 @@ func (claim *invoice) getShareCents(insurer api.Payer) int {
 func decodePhoneInvoice(fields records.Fields) (invoice, error) {
 	claim, err := records.Decode[invoice](fields)
 	if err != nil {
-		// The fields match their schemas, which accept a date such as 31 February. The error would quote it.
-		return claim, records.Refuse("invalid_field", "fields", fmt.Sprintf("invoice %s holds a date that does not exist", fields.ID("id")))
+		return claim, err
 	}
 	return claim, claim.checkAmounts()
 }

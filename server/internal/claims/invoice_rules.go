@@ -57,7 +57,7 @@ func checkTransition(stored, proposed invoice) error {
 	return nil
 }
 
-// keepFrozenRevision reduces a change of a queued revision to paperSheetSentOn, the one field that stays editable.
+// keepFrozenRevision reduces a change of a queued revision to the fields that stay editable.
 func keepFrozenRevision(change *records.Change, stored, proposed invoice) error {
 	if proposed.Status == api.InvoiceStatusDraft {
 		// Another phone reopened and queued this revision first.
@@ -69,13 +69,21 @@ func keepFrozenRevision(change *records.Change, stored, proposed invoice) error 
 	if proposed.Status != stored.Status && proposed.Status != api.InvoiceStatusQueued {
 		return refuseStatus(stored, proposed)
 	}
-	if _, isQueuedAgain := change.Sent["status"]; isQueuedAgain && change.Proposed["paperSheetSentOn"] == nil {
+	if _, isQueuedAgain := change.Sent["status"]; isQueuedAgain {
 		return records.ErrDiscard
 	}
-	change.Proposed = change.Stored.With(change.Proposed.Pick("paperSheetSentOn"))
-	if change.Proposed.Equal(change.Stored) {
-		return records.ErrDiscard
+	return proposeEditableFields(change, stored.Events)
+}
+
+// proposeEditableFields proposes the stored invoice with events, and with the two fields that a queued revision lets a phone edit.
+func proposeEditableFields(change *records.Change, events eventLog) error {
+	edited := change.Stored.With(change.Proposed.Pick("paperSheetSentOn", "writeOffs"))
+	claim, err := decodeStatusFields(edited)
+	if err != nil {
+		return err
 	}
+	claim.Events = events
+	change.Proposed = edited.With(claim.computeServerFields())
 	return nil
 }
 

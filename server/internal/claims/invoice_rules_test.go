@@ -113,24 +113,6 @@ func TestANumberedInvoiceKeepsItsVisits(t *testing.T) {
 	assert.Equal(t, "invoice_frozen", f.pushUpdate(f.createRejectedInvoice("fund"), changes))
 }
 
-func TestAPhoneWritesOnlyPatientPayments(t *testing.T) {
-	f := startFixture(t, nil)
-	payment := records.Fields{"invoiceId": uuid.New(), "payer": "patient", "method": "cash", "amountCents": 400, "paidOn": "2027-01-08"}
-	for name, testCase := range map[string]struct {
-		overrides    records.Fields
-		expectedCode string
-	}{
-		"a patient's payment":  {nil, ""},
-		"the fund's payment":   {records.Fields{"payer": "fund"}, "server_owned"},
-		"part of a remittance": {records.Fields{"remittanceId": uuid.New()}, "server_owned"},
-		"a negative amount":    {records.Fields{"amountCents": -1}, "invalid_field"},
-		"no invoice":           {records.Fields{"invoiceId": nil}, "invalid_field"},
-	} {
-		actualCode := f.pushRecord("payment", payment.With(testCase.overrides).With(records.Fields{"id": uuid.New()}))
-		assert.Equal(t, testCase.expectedCode, actualCode, name)
-	}
-}
-
 func buildDailyFeeAmounts(performedAt string) records.Fields {
 	visitID := uuid.New()
 	line := buildLine(visitID, 1000).With(records.Fields{"reason": "daily_fee", "performedAt": performedAt})

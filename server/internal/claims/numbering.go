@@ -13,7 +13,7 @@ import (
 // A payer that is still processing or has paid is not billed again; a share that fell to 0 is withdrawn.
 func (claim *invoice) addQueuedEvents() {
 	for _, payer := range insurers {
-		state := claim.Events.computeShareState(payer)
+		state := claim.computeShareState(payer)
 		shareCents := claim.getShareCents(payer)
 		if state.status == api.InvoiceStatusRejected || (state.billedCents == 0) != (shareCents == 0) {
 			event := newServerEvent(api.InvoiceEventTypeQueued, claim.Revision, payer)
@@ -27,7 +27,7 @@ func (claim *invoice) addQueuedEvents() {
 func (claim *invoice) listQueuedShares() []gateway.Share {
 	var shares []gateway.Share
 	for _, payer := range insurers {
-		state := claim.Events.computeShareState(payer)
+		state := claim.computeShareState(payer)
 		if state.revision == claim.Revision && state.billedCents > 0 && state.status == api.InvoiceStatusQueued {
 			shares = append(shares, gateway.Share{Payer: payer, AmountCents: state.billedCents})
 		}

@@ -134,7 +134,7 @@ func appendInvoiceEvents(tx *records.Transaction, invoiceID uuid.UUID, events ..
 	if !isFound {
 		return fmt.Errorf("numbered invoice %s does not exist", invoiceID)
 	}
-	claim, err := records.Decode[invoice](records.Fields{"number": fields["number"], "status": fields["status"], "events": fields["events"]})
+	claim, err := decodeStatusFields(fields)
 	if err != nil {
 		return err
 	}

@@ -2,33 +2,60 @@ package claims
 
 import (
 	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
 
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/records"
 )
 
-// checkPaymentChange lets a phone write a patient's payments only.
-func checkPaymentChange(_ *records.Transaction, change *records.Change) error {
-	for _, payment := range []records.Fields{change.Stored, change.Proposed} {
-		if payment == nil || (payment.String("payer") == string(api.PayerPatient) && payment["remittanceId"] == nil) {
-			continue
-		}
-		if change.Operation == records.Restore {
-			// The gateway lists the remittance again, since the event cursor was restored too.
-			return records.ErrDiscard
-		}
-		return records.Refuse("server_owned", "payer", fmt.Sprintf("payment %s is not a patient's, so only a remittance can write it", change.RecordID))
+// applyPaymentRules lets a phone write direct payments only, and keeps their invoices' logs in step.
+func applyPaymentRules(tx *records.Transaction, change *records.Change) error {
+	if err := checkPaymentChange(change); err != nil {
+		return err
 	}
-	if change.Proposed == nil {
+	if err := logDirectPayment(tx, change.Stored.ID("invoiceId"), change.RecordID, nil); err != nil {
+		return err
+	}
+	return logDirectPayment(tx, change.Proposed.ID("invoiceId"), change.RecordID, change.Proposed)
+}
+
+func checkPaymentChange(change *records.Change) error {
+	isRemitted := change.Stored["remittanceId"] != nil || change.Proposed["remittanceId"] != nil
+	amountCents := change.Proposed.Int("amountCents")
+	switch {
+	case isRemitted && change.Operation == records.Restore:
+		// The gateway lists the remittance again, since the event cursor was restored too.
+		return records.ErrDiscard
+	case isRemitted:
+		return records.Refuse("server_owned", "remittanceId", fmt.Sprintf("payment %s has a remittanceId, so only the server can write it", change.RecordID))
+	case change.Proposed != nil && amountCents <= 0:
+		return records.Refuse("invalid_field", "amountCents", fmt.Sprintf("amountCents is %d; expected a positive amount", amountCents))
+	default:
 		return nil
 	}
-	if change.Proposed["invoiceId"] == nil {
-		return records.Refuse("invalid_field", "invoiceId", "invoiceId is null; a patient's payment needs an invoice")
+}
+
+// logDirectPayment replaces the event of paymentID in the invoice's log, so that an insurer that has paid
+// is not billed again. A nil payment, or a patient's, leaves no event.
+func logDirectPayment(tx *records.Transaction, invoiceID, paymentID uuid.UUID, payment records.Fields) error {
+	fields, _, err := tx.Find(api.EntityNameInvoice, invoiceID)
+	if err != nil || fields["number"] == nil {
+		return err
 	}
-	if amountCents := change.Proposed.Int("amountCents"); amountCents <= 0 {
-		return records.Refuse("invalid_field", "amountCents", fmt.Sprintf("amountCents is %d; expected a positive amount", amountCents))
+	claim, err := decodeStatusFields(fields)
+	if err != nil {
+		return err
 	}
-	return nil
+	claim.Events.removeEvent(paymentID.String())
+	if payer := api.Payer(payment.String("payer")); slices.Contains(insurers, payer) {
+		// The revision of a share that was never billed is 0.
+		event := newServerEvent(api.InvoiceEventTypePaidDirectly, max(claim.computeShareState(payer).revision, 1), payer)
+		event.ID, event.AmountCents = paymentID.String(), new(payment.Int("amountCents"))
+		claim.Events.addEvents(event)
+	}
+	return tx.Update(api.EntityNameInvoice, invoiceID, claim.computeServerFields())
 }
 
 // checkRemittanceChange lets a phone update a remittance, where only reconciledOn is writable.

@@ -76,8 +76,7 @@ func (service *Service) restoreInvoice(tx *records.Transaction, change *records.
 	isQueuedSince := offered.Revision == stored.Revision && stored.Status == api.InvoiceStatusDraft
 	if offered.Revision <= stored.Revision && !isQueuedSince {
 		stored.Events.addEvents(offered.Events...)
-		change.Proposed = change.Stored.With(change.Proposed.Pick("paperSheetSentOn")).With(stored.computeServerFields())
-		return nil
+		return proposeEditableFields(change, stored.Events)
 	}
 	// A number that is taken never reached the gateway with this invoice, which then gets a new one.
 	if err := reserveNumbers(tx.DB(), []invoiceNumber{{tx.NurseID, offered.Number, offered.ID}}); err != nil {

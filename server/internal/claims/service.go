@@ -58,7 +58,7 @@ func NewService(settings Settings, database *gorm.DB, store *records.Store, runn
 		logger:   logger,
 	}
 	store.AddRule(api.EntityNameInvoice, service.applyInvoiceRules)
-	store.AddRule(api.EntityNamePayment, checkPaymentChange)
+	store.AddRule(api.EntityNamePayment, applyPaymentRules)
 	store.AddRule(api.EntityNameRemittance, checkRemittanceChange)
 	store.OnRestore(service.reserveReceivedNumbers)
 	jobs.HandleTask(runner, deliveryTaskType, service.runDeliveryTask)

@@ -1,6 +1,6 @@
-import { getRecord } from '../../database/readRecords';
+import { getClaim } from '../../database/repositories/directPayments';
 import { updateRecord } from '../../database/writeRecords';
-import { isOnlyComplementaryRejected } from '../../domain/claims/rejectCodes';
+import { canPassShareToPatient } from '../../domain/claims/balances';
 import { UserFacingError } from '../../localization/Message';
 import type { ActionContext } from '../Action';
 
@@ -9,8 +9,8 @@ export async function passShareToPatient(
   { transaction, now }: ActionContext,
   invoiceId: string,
 ): Promise<void> {
-  const invoice = await getRecord(transaction, 'invoice', invoiceId);
-  if (!isOnlyComplementaryRejected(invoice)) {
+  const invoice = await getClaim(transaction, invoiceId);
+  if (!canPassShareToPatient(invoice)) {
     throw new UserFacingError('claims:errors.notRejected');
   }
   await updateRecord(transaction, 'invoice', invoiceId, {

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { passShareToPatient } from '../../actions/claims/passShareToPatient';
-import { getPayablePatientCents } from '../../domain/claims/balances';
+import {
+  canPassShareToPatient,
+  getPayableCents,
+} from '../../domain/claims/balances';
 import type { Claim } from '../../domain/claims/balances';
-import { isOnlyComplementaryRejected } from '../../domain/claims/rejectCodes';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
@@ -13,14 +15,14 @@ import type { RootNavigation } from '../../navigation/types';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { CorrectionButton } from './CorrectionButton';
-import { PatientPaymentSheet } from './PatientPaymentSheet';
+import { DirectPaymentSheet } from './DirectPaymentSheet';
 
 function isAwaitingNurse({ status }: Claim): boolean {
   return status === 'draft' || status === 'rejected';
 }
 
 export function hasClaimActions(claim: Claim): boolean {
-  return isAwaitingNurse(claim) || getPayablePatientCents(claim) > 0;
+  return isAwaitingNurse(claim) || getPayableCents(claim, 'patient') > 0;
 }
 
 export function ClaimActions({ claim }: { claim: Claim }): ReactElement {
@@ -32,7 +34,7 @@ export function ClaimActions({ claim }: { claim: Claim }): ReactElement {
     null,
   );
   const passShare = useTask(() => runAction(passShareToPatient, claim.id));
-  const patientDueCents = getPayablePatientCents(claim);
+  const patientDueCents = getPayableCents(claim, 'patient');
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -50,7 +52,7 @@ export function ClaimActions({ claim }: { claim: Claim }): ReactElement {
         />
       )}
       {claim.status === 'rejected' && <CorrectionButton invoice={claim} />}
-      {isOnlyComplementaryRejected(claim) && (
+      {canPassShareToPatient(claim) && (
         <Button
           label={t('passShare.label')}
           variant="secondary"
@@ -65,8 +67,9 @@ export function ClaimActions({ claim }: { claim: Claim }): ReactElement {
         />
       )}
       {openSheet === 'payment' && (
-        <PatientPaymentSheet
+        <DirectPaymentSheet
           invoiceId={claim.id}
+          payer="patient"
           dueCents={patientDueCents}
           onClose={closeSheet}
         />

@@ -12,6 +12,7 @@ import { Divider } from '../Divider';
 import { Column, Row } from '../Layout';
 import { Typography } from '../Typography';
 import { DUE_REASON_TONES } from './DueShareRow';
+import { ShareActions } from './ShareActions';
 
 const AMOUNT_FIELDS = [
   'expectedCents',
@@ -28,6 +29,11 @@ function BalanceBadge({
 }): ReactElement {
   const { t } = useTranslation('claims');
   const calendar = usePaymentCalendar();
+  const { formatMoney } = useFormatters();
+  if (balance.outstandingCents === 0 && balance.writtenOffCents > 0) {
+    const amount = formatMoney(balance.writtenOffCents);
+    return <Badge label={t('shares.writtenOff', { amount })} />;
+  }
   if (balance.outstandingCents === 0) {
     return <Badge label={t('shares.settled')} tone="success" />;
   }
@@ -80,6 +86,9 @@ export function PayerBalances({ claim }: { claim: Claim }): ReactElement {
                 </Column>
               ))}
             </Row>
+            {claim.status !== 'draft' && (
+              <ShareActions invoiceId={claim.id} balance={balance} />
+            )}
           </Fragment>
         );
       })}

@@ -2,9 +2,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../api/schema';
-import type { ClaimDetail } from '../../database/repositories/claimDetail';
 import { findProfile } from '../../database/repositories/profiles';
 import { isSettledByPatient } from '../../domain/claims/balances';
+import type { Claim } from '../../domain/claims/balances';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
@@ -16,8 +16,9 @@ import { describeInvoicePdf } from './describeInvoicePdf';
 
 export function SharePdfButton({
   claim,
-  patientPayments,
-}: ClaimDetail): ReactElement | null {
+}: {
+  claim: Claim;
+}): ReactElement | null {
   const { t } = useTranslation(['claims', 'common']);
   const { documents } = useServices();
   const formatters = useFormatters();
@@ -27,7 +28,6 @@ export function SharePdfButton({
     const content = describeInvoicePdf({
       ...formatters,
       claim,
-      patientPayments,
       profile,
       t,
       getLineText,

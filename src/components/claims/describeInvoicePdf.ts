@@ -1,18 +1,18 @@
 import type { TFunction } from 'i18next';
 import type { InvoiceLine, Profile } from '../../api/schema';
-import type { ClaimDetail } from '../../database/repositories/claimDetail';
 import {
   computeBalances,
   isSettledByPatient,
 } from '../../domain/claims/balances';
+import type { Claim } from '../../domain/claims/balances';
 import { formatSsn } from '../../domain/identifiers/formatSsn';
 import type { Formatters } from '../../utils/formatters';
 import { formatFullName } from '../../utils/names';
 import type { PdfBlock, PdfContent } from '../../utils/pdf/buildPdf';
 import type { LineText } from '../billing/useLineText';
 
-interface InvoicePdfInput
-  extends Pick<ClaimDetail, 'claim' | 'patientPayments'>, Formatters {
+interface InvoicePdfInput extends Formatters {
+  claim: Claim;
   profile: Profile;
   t: TFunction<['claims', 'common']>;
   getLineText: (line: InvoiceLine) => LineText;
@@ -94,11 +94,14 @@ function describeBalances({
 }
 
 function describePayments({
-  patientPayments,
+  claim,
   t,
   formatMoney,
   formatDate,
 }: InvoicePdfInput): PdfBlock[] {
+  const patientPayments = claim.directPayments.filter(
+    ({ payer }) => payer === 'patient',
+  );
   if (patientPayments.length === 0) {
     return [];
   }

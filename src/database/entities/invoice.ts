@@ -1,14 +1,25 @@
-import type { Invoice } from '../../api/schema';
+import type { Invoice, Payer } from '../../api/schema';
 import { sumBilledDistance } from '../../domain/accounting/sumBilledDistance';
-import {
-  computeInsurerBalances,
-  sumDueCents,
-} from '../../domain/claims/balances';
+import { computeBalance } from '../../domain/claims/balances';
 import type { EntityDefinition } from '../EntityDefinition';
+
+type DerivedColumn = `${Payer}DueCents` | 'distanceMetres' | 'distanceCents';
+
+/** Before direct payments, which the invoiceBalance view subtracts. */
+function computeDueCents(invoice: Invoice): Record<`${Payer}DueCents`, number> {
+  const claim = { ...invoice, directPayments: [] };
+  const getDueCents = (payer: Payer): number =>
+    computeBalance(claim, payer).outstandingCents;
+  return {
+    fundDueCents: getDueCents('fund'),
+    complementaryDueCents: getDueCents('complementary'),
+    patientDueCents: getDueCents('patient'),
+  };
+}
 
 export const invoiceEntity: EntityDefinition<
   Invoice,
-  { insurerDueCents: number; distanceMetres: number; distanceCents: number }
+  Record<DerivedColumn, number>
 > = {
   columns: {
     id: 'text',
@@ -32,13 +43,14 @@ export const invoiceEntity: EntityDefinition<
     createdAt: 'text',
     queuedAt: 'text',
     paperSheetSentOn: 'text',
+    writeOffs: 'json',
     rejections: 'json',
     events: 'json',
     paidCents: 'number',
     paidOn: 'text',
   },
   deriveColumns: invoice => ({
-    insurerDueCents: sumDueCents(computeInsurerBalances(invoice)),
+    ...computeDueCents(invoice),
     ...sumBilledDistance(invoice.lines),
   }),
 };

@@ -6,7 +6,7 @@ import {
 } from '../../domain/accounting/periods';
 import type { AccountingPeriod } from '../../domain/accounting/periods';
 import { METRES_PER_KM } from '../../domain/accounting/sumBilledDistance';
-import { sumAmounts } from '../../domain/claims/balances';
+import { PAYERS, sumAmounts } from '../../domain/claims/balances';
 import { sumBy } from '../../domain/sumBy';
 import type { Reader, Tables } from '../schema';
 import { sumExpensesByCategory } from './expenses';
@@ -34,8 +34,6 @@ export interface MonthTotals {
   billedCents: number;
   receivedCents: number;
 }
-
-export const PAYERS: Payer[] = ['fund', 'complementary', 'patient'];
 
 function listReceiptTotals(
   reader: Reader,

@@ -1,13 +1,11 @@
-import type { Payment, Prescription } from '../../api/schema';
-import { sumAmounts } from '../../domain/claims/balances';
+import type { Prescription } from '../../api/schema';
 import type { Claim } from '../../domain/claims/balances';
-import { findRecord, getRecord, listRecordsByIds } from '../readRecords';
-import { decodeRows } from '../rowCodec';
+import { findRecord, listRecordsByIds } from '../readRecords';
 import type { Reader } from '../schema';
+import { getClaim } from './directPayments';
 
 export interface ClaimDetail {
   claim: Claim;
-  patientPayments: Payment[];
   /** The billed prescriptions that are on this phone, for their photos. */
   prescriptions: Prescription[];
   /** False when the patient is deleted or not pulled yet. */
@@ -18,19 +16,11 @@ export async function getClaimDetail(
   reader: Reader,
   invoiceId: string,
 ): Promise<ClaimDetail> {
-  const invoice = await getRecord(reader, 'invoice', invoiceId);
-  const paymentRows = await reader
-    .selectFrom('payment')
-    .selectAll()
-    .where('invoiceId', '=', invoiceId)
-    .where('payer', '=', 'patient')
-    .orderBy('paidOn')
-    .execute();
-  const patient = await findRecord(reader, 'patient', invoice.patientId);
-  const prescriptionIds = invoice.prescriptions.map(({ id }) => id);
+  const claim = await getClaim(reader, invoiceId);
+  const patient = await findRecord(reader, 'patient', claim.patientId);
+  const prescriptionIds = claim.prescriptions.map(({ id }) => id);
   return {
-    claim: { ...invoice, patientPaidCents: sumAmounts(paymentRows) },
-    patientPayments: decodeRows('payment', paymentRows),
+    claim,
     prescriptions: await listRecordsByIds(
       reader,
       'prescription',

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { buildClaim, buildInvoiceEvent } from '../../../dev/factories/claims';
 import { buildPatient } from '../../../dev/factories/patients';
 import { openMemoryDatabase } from '../../../dev/node/openMemoryDatabase';
-import { sumDueCents } from '../../domain/claims/balances';
+import { PAYERS } from '../../domain/claims/balances';
 import { listDueShares } from '../../domain/claims/dueShares';
+import { sumBy } from '../../domain/sumBy';
 import { storeRecords } from '../storeRecords';
 import {
   listClaimsByStatus,
@@ -91,6 +92,7 @@ test('finds a deleted patient’s claims, ignoring case and accents', async () =
 test('the stored totals equal those computed from the rows, after any sequence of writes', async () => {
   const id = fc.constantFrom('a', 'b', 'c');
   const cents = fc.constantFrom(0, 300, 603, 900);
+  const payer = fc.constantFrom(...PAYERS);
   const invoice = fc.record({
     id,
     status: fc.constantFrom(...STATUSES),
@@ -99,6 +101,9 @@ test('the stored totals equal those computed from the rows, after any sequence o
     totalCents: cents,
     complementaryShareCents: cents,
     patientShareCents: cents,
+    writeOffs: fc.array(fc.record({ payer, amountCents: cents }), {
+      maxLength: 2,
+    }),
     events: fc.array(
       cents.map(amountCents => buildInvoiceEvent('paid', { amountCents })),
       { maxLength: 2 },
@@ -107,7 +112,8 @@ test('the stored totals equal those computed from the rows, after any sequence o
   const payment = fc.record({
     id,
     invoiceId: id,
-    payer: fc.constantFrom('patient', 'fund'),
+    payer,
+    remittanceId: fc.constantFrom(null, 'transfer'),
     amountCents: cents,
   });
   const write = fc.oneof(
@@ -149,7 +155,9 @@ async function computeTotals(reader) {
   );
   const dueAmounts = lists
     .flat()
-    .map(claim => sumDueCents(listDueShares(claim, CALENDAR)));
+    .map(claim =>
+      sumBy(listDueShares(claim, CALENDAR), share => share.outstandingCents),
+    );
   return {
     ...Object.fromEntries(
       STATUSES.map((status, index) => [status, summarizeClaims(lists[index])]),

@@ -1,36 +1,16 @@
 import { sql } from 'kysely';
-import type { SelectQueryBuilder } from 'kysely';
 import type { InvoiceStatus } from '../../api/schema';
 import type { Claim } from '../../domain/claims/balances';
 import { splitSearchWords } from '../../domain/searchText';
-import { decodeRow } from '../rowCodec';
-import type { Reader, RowOf, Tables } from '../schema';
+import { decodeRows } from '../rowCodec';
+import type { Reader, RowOf } from '../schema';
+import { addDirectPayments } from './directPayments';
 
-type ClaimRow = RowOf<'invoice'> & { patientPaidCents: number | null };
-
-function selectClaims(
+function loadClaims(
   reader: Reader,
-): SelectQueryBuilder<Tables, 'invoice', ClaimRow> {
-  return reader
-    .selectFrom('invoice')
-    .selectAll('invoice')
-    .select(builder =>
-      builder
-        .selectFrom('payment')
-        .select(({ fn }) =>
-          fn.sum<number>('payment.amountCents').as('amountCents'),
-        )
-        .whereRef('payment.invoiceId', '=', 'invoice.id')
-        .where('payment.payer', '=', 'patient')
-        .as('patientPaidCents'),
-    );
-}
-
-function decodeClaims(rows: ClaimRow[]): Claim[] {
-  return rows.map(row => ({
-    ...decodeRow('invoice', row),
-    patientPaidCents: row.patientPaidCents ?? 0,
-  }));
+  rows: RowOf<'invoice'>[],
+): Promise<Claim[]> {
+  return addDirectPayments(reader, decodeRows('invoice', rows));
 }
 
 /** Most recent care first. */
@@ -39,14 +19,16 @@ export async function listClaimsByStatus(
   status: InvoiceStatus,
   limit: number,
 ): Promise<Claim[]> {
-  const rows = await selectClaims(reader)
+  const rows = await reader
+    .selectFrom('invoice')
+    .selectAll()
     .where('status', '=', status)
     .orderBy('careDate', 'desc')
     .orderBy('number', 'desc')
     .orderBy('createdAt', 'desc')
     .limit(limit)
     .execute();
-  return decodeClaims(rows);
+  return loadClaims(reader, rows);
 }
 
 /** The claims with a share still due, oldest care first. */
@@ -61,12 +43,14 @@ export async function listUnpaidClaims(
     .orderBy('careDate')
     .orderBy('invoiceId')
     .limit(limit);
-  const rows = await selectClaims(reader)
+  const rows = await reader
+    .selectFrom('invoice')
+    .selectAll()
     .where('id', 'in', invoiceIds)
     .orderBy('careDate')
     .orderBy('id')
     .execute();
-  return decodeClaims(rows);
+  return loadClaims(reader, rows);
 }
 
 /** The degraded claims whose signed paper sheet is still owed, oldest care first. */
@@ -75,7 +59,9 @@ export async function listPaperSheetClaims(
   _filter: null,
   limit: number,
 ): Promise<Claim[]> {
-  const rows = await selectClaims(reader)
+  const rows = await reader
+    .selectFrom('invoice')
+    .selectAll()
     // A literal, which SQLite can match with the partial index.
     .where('mode', '=', sql.lit('degraded'))
     .where('paperSheetSentOn', 'is', null)
@@ -83,7 +69,7 @@ export async function listPaperSheetClaims(
     .orderBy('careDate')
     .limit(limit)
     .execute();
-  return decodeClaims(rows);
+  return loadClaims(reader, rows);
 }
 
 /** Includes deleted patients, whose invoices are kept. */
@@ -123,23 +109,28 @@ export async function searchClaims(
 ): Promise<Claim[]> {
   const numberText = /^\s*(?:n[°ºo]?\.?|#)?\s*(\d{1,9})\s*$/i.exec(query)?.[1];
   if (numberText !== undefined) {
-    return decodeClaims(
-      await selectClaims(reader)
+    return loadClaims(
+      reader,
+      await reader
+        .selectFrom('invoice')
+        .selectAll()
         .where('number', '=', Number(numberText))
         .execute(),
     );
   }
-  const claims: Claim[] = [];
+  const rows: RowOf<'invoice'>[] = [];
   for (const patientId of await searchBilledPatientIds(reader, query, limit)) {
-    const rows = await selectClaims(reader)
+    const patientRows = await reader
+      .selectFrom('invoice')
+      .selectAll()
       .where('patientId', '=', patientId)
       .orderBy('careDate', 'desc')
-      .limit(limit - claims.length)
+      .limit(limit - rows.length)
       .execute();
-    claims.push(...decodeClaims(rows));
-    if (claims.length === limit) {
+    rows.push(...patientRows);
+    if (rows.length === limit) {
       break;
     }
   }
-  return claims;
+  return loadClaims(reader, rows);
 }

@@ -3,8 +3,8 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Payer, Payment } from '../../api/schema';
 import { getPeriodBounds } from '../../domain/accounting/periods';
 import type { AccountingPeriod } from '../../domain/accounting/periods';
+import { PAYERS } from '../../domain/claims/balances';
 import type { Reader, Tables } from '../schema';
-import { PAYERS } from './accountingSummary';
 
 /** A payment with what identifies it. Each added field is null until its record is pulled. */
 export interface Receipt extends Payment {

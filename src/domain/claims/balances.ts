@@ -1,14 +1,18 @@
-import type { Invoice, InvoiceEvent, Payer } from '../../api/schema';
+import type { Invoice, InvoiceEvent, Payer, Payment } from '../../api/schema';
+import { isOnlyComplementaryRejected } from './rejectCodes';
 
-/** An invoice with the sum of the payments that the nurse recorded from the patient. */
+export const PAYERS: Payer[] = ['fund', 'complementary', 'patient'];
+
+/** An invoice with the payments that the nurse recorded, which no remittance reports. */
 export interface Claim extends Invoice {
-  patientPaidCents: number;
+  directPayments: Payment[];
 }
 
 export interface PayerBalance {
   payer: Payer;
   expectedCents: number;
   receivedCents: number;
+  writtenOffCents: number;
   /** Negative when the payer paid too much. */
   outstandingCents: number;
 }
@@ -24,68 +28,52 @@ export function listTransfers(invoice: Invoice, payer: Payer): InvoiceEvent[] {
   );
 }
 
-function createBalance(
-  payer: Payer,
-  expectedCents: number,
-  receivedCents: number,
-): PayerBalance {
+export function computeBalance(claim: Claim, payer: Payer): PayerBalance {
+  const isOfPayer = (item: { payer: Payer }): boolean => item.payer === payer;
+  const expectedCents = claim[`${payer}ShareCents`];
+  const receivedCents =
+    sumAmounts(listTransfers(claim, payer)) +
+    sumAmounts(claim.directPayments.filter(isOfPayer));
+  // Money that arrives after a write-off reduces it.
+  const writtenOffCents = Math.min(
+    sumAmounts(claim.writeOffs.filter(isOfPayer)),
+    Math.max(0, expectedCents - receivedCents),
+  );
   return {
     payer,
     expectedCents,
     receivedCents,
-    outstandingCents: expectedCents - receivedCents,
+    writtenOffCents,
+    outstandingCents: expectedCents - receivedCents - writtenOffCents,
   };
-}
-
-export function computeInsurerBalances(invoice: Invoice): PayerBalance[] {
-  const sumReceived = (payer: Payer): number =>
-    sumAmounts(listTransfers(invoice, payer));
-  return [
-    createBalance('fund', invoice.fundShareCents, sumReceived('fund')),
-    createBalance(
-      'complementary',
-      invoice.complementaryShareCents,
-      sumReceived('complementary'),
-    ),
-  ];
-}
-
-function computePatientBalance(claim: Claim): PayerBalance {
-  return createBalance(
-    'patient',
-    claim.patientShareCents,
-    claim.patientPaidCents,
-  );
 }
 
 /** Returns the balance of each payer that has a share or has paid. */
 export function computeBalances(claim: Claim): PayerBalance[] {
-  return [
-    ...computeInsurerBalances(claim),
-    computePatientBalance(claim),
-  ].filter(
+  return PAYERS.map(payer => computeBalance(claim, payer)).filter(
     balance => balance.expectedCents !== 0 || balance.receivedCents !== 0,
   );
 }
 
-/** One payer's overpayment does not settle another's share. */
-export function sumDueCents(balances: PayerBalance[]): number {
-  return balances.reduce(
-    (sum, balance) => sum + Math.max(0, balance.outstandingCents),
-    0,
-  );
-}
-
-/** What the nurse can record from the patient now. A draft's shares can still change. */
-export function getPayablePatientCents(claim: Claim): number {
+/** What the nurse can record or write off now. A draft's shares can still change. */
+export function getPayableCents(claim: Claim, payer: Payer): number {
   return claim.status === 'draft'
     ? 0
-    : sumDueCents([computePatientBalance(claim)]);
+    : Math.max(0, computeBalance(claim, payer).outstandingCents);
 }
 
-export function isSettledByPatient({
-  patientShareCents,
-  patientPaidCents,
-}: Claim): boolean {
-  return patientShareCents > 0 && patientPaidCents >= patientShareCents;
+export function isSettledByPatient(claim: Claim): boolean {
+  const { expectedCents, receivedCents } = computeBalance(claim, 'patient');
+  return expectedCents > 0 && receivedCents >= expectedCents;
+}
+
+/** The share moves whole, so the patient would be charged for any part that the insurer has paid. */
+export function canPassShareToPatient(claim: Claim): boolean {
+  const { expectedCents, outstandingCents } = computeBalance(
+    claim,
+    'complementary',
+  );
+  return (
+    isOnlyComplementaryRejected(claim) && outstandingCents === expectedCents
+  );
 }

@@ -1,5 +1,6 @@
 import {
   buildClaim,
+  buildDirectPayment,
   buildInvoiceEvent,
   buildRejection,
 } from '../../../dev/factories/claims';
@@ -34,6 +35,24 @@ test('a payment one cent short leaves one cent due', () => {
 test('a recovery makes a paid share due again', () => {
   expect(
     findShare('fund', { events: [buildTransfer(603), buildTransfer(-200)] }),
+  ).toMatchObject({ reason: 'recovered', outstandingCents: 200 });
+});
+
+test('a direct payment settles what a transfer left due', () => {
+  expect(
+    findShare('fund', {
+      events: [buildTransfer(500)],
+      directPayments: [buildDirectPayment({ payer: 'fund', amountCents: 103 })],
+    }),
+  ).toBeUndefined();
+});
+
+test('a write-off does not hide a later recovery', () => {
+  expect(
+    findShare('fund', {
+      events: [buildTransfer(500), buildTransfer(-200)],
+      writeOffs: [{ payer: 'fund', amountCents: 103 }],
+    }),
   ).toMatchObject({ reason: 'recovered', outstandingCents: 200 });
 });
 

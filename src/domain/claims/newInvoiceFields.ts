@@ -9,6 +9,7 @@ export const NEW_INVOICE_FIELDS = {
   previousRevision: null,
   queuedAt: null,
   paperSheetSentOn: null,
+  writeOffs: [],
   rejections: [],
   events: [],
   paidCents: 0,

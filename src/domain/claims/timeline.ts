@@ -28,7 +28,7 @@ const TYPE_ORDER: InvoiceEvent['type'][] = [
   'paid',
 ];
 
-/** Returns null for a share entering the queue, which the entry for its sending stands for. */
+/** Returns null for a share entering the queue, which its sending stands for, and for a direct payment, which is listed apart. */
 function getStep({
   type,
   revision,
@@ -41,6 +41,8 @@ function getStep({
       return revision > 1 ? 'resent' : 'sent';
     case 'paid':
       return (amountCents ?? 0) < 0 ? 'recovered' : 'paid';
+    case 'paid_directly':
+      return null;
     default:
       return type;
   }

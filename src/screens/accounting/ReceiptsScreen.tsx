@@ -13,13 +13,11 @@ import { FilterPills } from '../../components/FilterPills';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import {
-  getAccountingSummary,
-  PAYERS,
-} from '../../database/repositories/accountingSummary';
+import { getAccountingSummary } from '../../database/repositories/accountingSummary';
 import { listReceipts } from '../../database/repositories/receipts';
 import type { ReceiptFilter } from '../../database/repositories/receipts';
 import type { AccountingPeriod } from '../../domain/accounting/periods';
+import { PAYERS } from '../../domain/claims/balances';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';

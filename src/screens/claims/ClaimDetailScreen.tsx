@@ -9,7 +9,7 @@ import {
 } from '../../components/claims/ClaimActions';
 import { ClaimSummaryCard } from '../../components/claims/ClaimSummaryCard';
 import { ClaimTimeline } from '../../components/claims/ClaimTimeline';
-import { PatientPayments } from '../../components/claims/PatientPayments';
+import { DirectPaymentRow } from '../../components/claims/DirectPaymentRow';
 import { PayerBalances } from '../../components/claims/PayerBalances';
 import { RejectionNotice } from '../../components/claims/RejectionNotice';
 import { SharePdfButton } from '../../components/claims/SharePdfButton';
@@ -38,14 +38,14 @@ export function ClaimDetailScreen({
     );
   }
 
-  const { claim, patientPayments } = detail;
+  const { claim } = detail;
   const isIssued = claim.number !== null && claim.status !== 'draft';
   return (
     <Screen
       header={
         <ScreenHeader
           title={formatTitle(claim)}
-          trailing={isIssued && <SharePdfButton {...detail} />}
+          trailing={isIssued && <SharePdfButton claim={claim} />}
         />
       }
       footer={hasClaimActions(claim) && <ClaimActions claim={claim} />}
@@ -61,8 +61,14 @@ export function ClaimDetailScreen({
       <Section title={t('shares.title')}>
         <PayerBalances claim={claim} />
       </Section>
-      {patientPayments.length > 0 && (
-        <PatientPayments payments={patientPayments} />
+      {claim.directPayments.length > 0 && (
+        <Section title={t('payments.title')}>
+          <Card>
+            {claim.directPayments.map(payment => (
+              <DirectPaymentRow key={payment.id} payment={payment} />
+            ))}
+          </Card>
+        </Section>
       )}
       <Section title={t('timeline.title')}>
         <ClaimTimeline invoice={claim} />

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { DirectPaymentRow } from '../../components/claims/DirectPaymentRow';
 import { DetailRow } from '../../components/DetailRow';
 import { EmptyState } from '../../components/EmptyState';
 import { memoByValue } from '../../components/memoByValue';
@@ -9,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Typography } from '../../components/Typography';
 import { listUnmatchedPayments } from '../../database/repositories/unmatchedPayments';
 import type { UnmatchedPayment } from '../../database/repositories/unmatchedPayments';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -21,6 +23,16 @@ function PaymentCardContent({
 }): ReactElement {
   const { t } = useTranslation(['claims', 'common']);
   const { formatMoney, formatDate } = useFormatters();
+  if (payment.remittanceId === null) {
+    return (
+      <Card gap="small">
+        <DirectPaymentRow payment={payment} />
+        <Typography variant="secondary">
+          {t('unmatched.invoiceDeleted')}
+        </Typography>
+      </Card>
+    );
+  }
   return (
     <Card gap="small">
       <DetailRow

@@ -15,6 +15,14 @@ function refreshUnpaidInvoice(invoiceId: string): string {
     insert into unpaidInvoice select * from invoiceBalance where invoiceId = ${invoiceId} and dueCents > 0;`;
 }
 
+/** One payer's overpayment does not settle another's share. */
+function selectDueCents(payer: string): string {
+  return `max(0, ${payer}DueCents - (
+    select coalesce(sum(amountCents), 0) from payment
+    where invoiceId = invoice.id and payer = '${payer}' and remittanceId is null
+  ))`;
+}
+
 export const claimTotalsStatements: string[] = [
   `create table claimTotal (
     list text not null,
@@ -30,26 +38,25 @@ export const claimTotalsStatements: string[] = [
   ) strict`,
   'create index unpaidInvoice_careDate on unpaidInvoice (careDate, invoiceId)',
   `create view invoiceBalance as
-    select id as invoiceId, careDate, insurerDueCents + max(0, patientShareCents - (
-      select coalesce(sum(amountCents), 0) from payment where invoiceId = invoice.id and payer = 'patient'
-    )) as dueCents
+    select id as invoiceId, careDate,
+      ${selectDueCents('fund')} + ${selectDueCents('complementary')} + ${selectDueCents('patient')} as dueCents
     from invoice where status != 'draft' or number is not null`,
 
   `create trigger invoice_inserted after insert on invoice
     begin ${adjustInvoiceTotals('new')} end`,
   `create trigger invoice_inserted_with_balance after insert on invoice
-    when new.insurerDueCents > 0 or new.patientShareCents > 0
+    when max(new.fundDueCents, new.complementaryDueCents, new.patientDueCents) > 0
     begin ${refreshUnpaidInvoice('new.id')} end`,
   `create trigger invoice_updated after update on invoice
     begin ${adjustInvoiceTotals('old')} ${adjustInvoiceTotals('new')} ${refreshUnpaidInvoice('new.id')} end`,
   `create trigger invoice_deleted after delete on invoice
     begin ${adjustInvoiceTotals('old')} ${refreshUnpaidInvoice('old.id')} end`,
 
-  `create trigger payment_inserted after insert on payment when new.payer = 'patient'
+  `create trigger payment_inserted after insert on payment when new.remittanceId is null
     begin ${refreshUnpaidInvoice('new.invoiceId')} end`,
-  `create trigger payment_updated after update on payment when 'patient' in (old.payer, new.payer)
+  `create trigger payment_updated after update on payment when old.remittanceId is null or new.remittanceId is null
     begin ${refreshUnpaidInvoice('old.invoiceId')} ${refreshUnpaidInvoice('new.invoiceId')} end`,
-  `create trigger payment_deleted after delete on payment when old.payer = 'patient'
+  `create trigger payment_deleted after delete on payment when old.remittanceId is null
     begin ${refreshUnpaidInvoice('old.invoiceId')} end`,
 
   `create trigger unpaidInvoice_inserted after insert on unpaidInvoice begin

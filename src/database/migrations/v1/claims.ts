@@ -23,11 +23,14 @@ export const claimsStatements: string[] = [
     createdAt text not null,
     queuedAt text,
     paperSheetSentOn text,
+    writeOffs text not null,
     rejections text not null,
     events text not null,
     paidCents integer not null,
     paidOn text,
-    insurerDueCents integer not null,
+    fundDueCents integer not null,
+    complementaryDueCents integer not null,
+    patientDueCents integer not null,
     distanceMetres integer not null,
     distanceCents integer not null
   ) strict`,
@@ -57,7 +60,8 @@ export const claimsStatements: string[] = [
     paidOn text not null
   ) strict`,
   'create index payment_invoiceId on payment (invoiceId, paidOn)',
-  'create index payment_remittanceId on payment (remittanceId)',
+  // Partial, so that a query for an invoice's direct payments cannot choose it.
+  'create index payment_remittanceId on payment (remittanceId) where remittanceId is not null',
   'create index payment_paidOn on payment (paidOn)',
   ...claimTotalsStatements,
 ];

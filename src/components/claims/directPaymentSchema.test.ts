@@ -1,7 +1,7 @@
-import { definePatientPaymentSchema } from './patientPaymentSchema';
+import { defineDirectPaymentSchema } from './directPaymentSchema';
 
 function parsePayment(overrides) {
-  return definePatientPaymentSchema(402, '2027-01-08').safeParse({
+  return defineDirectPaymentSchema(402, '2027-01-08').safeParse({
     amountCents: '4,02',
     method: 'cash',
     paidOn: '2027-01-08',

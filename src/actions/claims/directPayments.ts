@@ -1,24 +1,24 @@
 import type { Payment } from '../../api/schema';
 import { getRecord } from '../../database/readRecords';
-import { getClaimDetail } from '../../database/repositories/claimDetail';
+import { getClaim } from '../../database/repositories/directPayments';
 import { deleteRecord, insertRecord } from '../../database/writeRecords';
-import { getPayablePatientCents } from '../../domain/claims/balances';
+import { getPayableCents } from '../../domain/claims/balances';
 import { createId } from '../../domain/identifiers/recordIds';
 import { UserFacingError } from '../../localization/Message';
 import type { ActionContext } from '../Action';
 
-export type PatientPaymentFields = Pick<
+export type DirectPaymentFields = Pick<
   Payment,
-  'amountCents' | 'method' | 'paidOn'
+  'payer' | 'amountCents' | 'method' | 'paidOn'
 >;
 
-export async function recordPatientPayment(
+export async function recordDirectPayment(
   { transaction }: ActionContext,
   invoiceId: string,
-  fields: PatientPaymentFields,
+  fields: DirectPaymentFields,
 ): Promise<void> {
-  const { claim } = await getClaimDetail(transaction, invoiceId);
-  if (fields.amountCents > getPayablePatientCents(claim)) {
+  const claim = await getClaim(transaction, invoiceId);
+  if (fields.amountCents > getPayableCents(claim, fields.payer)) {
     throw new UserFacingError('claims:errors.paymentAboveDue');
   }
   await insertRecord(transaction, 'payment', {
@@ -27,18 +27,17 @@ export async function recordPatientPayment(
     invoiceId,
     invoiceNumber: null,
     remittanceId: null,
-    payer: 'patient',
   });
 }
 
-export async function deletePatientPayment(
+export async function deleteDirectPayment(
   { transaction }: ActionContext,
   paymentId: string,
 ): Promise<void> {
-  const { payer } = await getRecord(transaction, 'payment', paymentId);
-  if (payer !== 'patient') {
+  const { remittanceId } = await getRecord(transaction, 'payment', paymentId);
+  if (remittanceId !== null) {
     throw new Error(
-      `payment ${paymentId} has payer ${payer}; expected patient`,
+      `payment ${paymentId} has remittanceId ${remittanceId}; expected null`,
     );
   }
   await deleteRecord(transaction, 'payment', paymentId);

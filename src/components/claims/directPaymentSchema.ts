@@ -1,20 +1,22 @@
 import { z } from 'zod';
-import type { PatientPaymentFields } from '../../actions/claims/patientPayments';
+import type { DirectPaymentFields } from '../../actions/claims/directPayments';
 import type { LocalDate } from '../../domain/dates';
 import { withMessage } from '../../localization/describeIssue';
 import { defineEuroAmount } from '../../utils/defineEuroAmount';
 
 export const PAYMENT_METHODS = ['cash', 'cheque', 'transfer'] as const;
 
+type DirectPaymentValues = Omit<DirectPaymentFields, 'payer'>;
+
 /** amountCents is typed in euros. */
-type PatientPaymentInput = Omit<PatientPaymentFields, 'amountCents'> & {
+type DirectPaymentInput = Omit<DirectPaymentValues, 'amountCents'> & {
   amountCents: string;
 };
 
-export function definePatientPaymentSchema(
+export function defineDirectPaymentSchema(
   dueCents: number,
   today: LocalDate,
-): z.ZodType<PatientPaymentFields, PatientPaymentInput> {
+): z.ZodType<DirectPaymentValues, DirectPaymentInput> {
   return z.object({
     amountCents: defineEuroAmount().refine(
       cents => cents <= dueCents,

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recordPatientPayment } from '../../actions/claims/patientPayments';
+import { recordDirectPayment } from '../../actions/claims/directPayments';
+import type { Payer } from '../../api/schema';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { formatEuroInput } from '../../utils/defineEuroAmount';
 import { showSuccessToast } from '../../utils/toasts';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -13,36 +15,38 @@ import {
   FormDateField,
   FormTextField,
 } from '../form/FormFields';
+import { Typography } from '../Typography';
 import {
-  definePatientPaymentSchema,
+  defineDirectPaymentSchema,
   PAYMENT_METHODS,
-} from './patientPaymentSchema';
+} from './directPaymentSchema';
 
-interface PatientPaymentSheetProps {
+interface DirectPaymentSheetProps {
   invoiceId: string;
+  payer: Payer;
   dueCents: number;
   onClose: () => void;
 }
 
-export function PatientPaymentSheet({
+export function DirectPaymentSheet({
   invoiceId,
+  payer,
   dueCents,
   onClose,
-}: PatientPaymentSheetProps): ReactElement {
+}: DirectPaymentSheetProps): ReactElement {
   const { t } = useTranslation(['claims', 'common']);
   const { runAction } = useRuntime();
-  const { formatMoney, formatNumber } = useFormatters();
+  const formatters = useFormatters();
   const today = useToday();
-  const decimalSeparator = formatNumber(0.5).charAt(1);
   const { form, submit } = useValidatedForm({
-    schema: definePatientPaymentSchema(dueCents, today),
+    schema: defineDirectPaymentSchema(dueCents, today),
     defaultValues: {
-      amountCents: (dueCents / 100).toFixed(2).replace('.', decimalSeparator),
-      method: 'cash',
+      amountCents: formatEuroInput(dueCents, formatters),
+      method: payer === 'patient' ? 'cash' : 'cheque',
       paidOn: today,
     },
     async onSubmit(fields) {
-      await runAction(recordPatientPayment, invoiceId, fields);
+      await runAction(recordDirectPayment, invoiceId, { ...fields, payer });
       showSuccessToast(t('payments.recorded'));
       onClose();
     },
@@ -50,7 +54,7 @@ export function PatientPaymentSheet({
 
   return (
     <BottomSheet
-      title={t('payments.sheetTitle')}
+      title={t(`payments.sheetTitles.${payer}`)}
       onClose={onClose}
       footer={
         <Button
@@ -60,11 +64,16 @@ export function PatientPaymentSheet({
         />
       }
     >
+      {payer !== 'patient' && (
+        <Typography color="secondaryText">
+          {t('payments.insurerHint')}
+        </Typography>
+      )}
       <FormTextField
         control={form.control}
         name="amountCents"
         label={t('payments.amount')}
-        hint={t('shares.due', { amount: formatMoney(dueCents) })}
+        hint={t('shares.due', { amount: formatters.formatMoney(dueCents) })}
         unit="€"
         inputMode="decimal"
       />
