@@ -17,7 +17,7 @@ export function buildClaim(overrides: Partial<Claim> = {}): Claim {
     status: 'sent',
     mode: 'card',
     queuedAt: '2027-01-08T12:00:00.000Z',
-    directPayments: [],
+    manualPayments: [],
     ...overrides,
   };
 }
@@ -28,6 +28,7 @@ export function buildDirectPayment(overrides: Partial<Payment> = {}): Payment {
     invoiceId: null,
     invoiceNumber: null,
     remittanceId: null,
+    isMatched: false,
     payer: 'patient',
     method: 'cheque',
     amountCents: 402,

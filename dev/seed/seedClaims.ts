@@ -1,4 +1,4 @@
-import { recordDirectPayment } from '../../src/actions/claims/directPayments';
+import { recordDirectPayment } from '../../src/actions/claims/manualPayments';
 import type { Invoice } from '../../src/api/schema';
 import { listClaimsByStatus } from '../../src/database/repositories/claimLists';
 import { sumUnmatchedPayments } from '../../src/database/repositories/unmatchedPayments';

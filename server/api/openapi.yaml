@@ -2566,6 +2566,7 @@ components:
         - createdAt
         - queuedAt
         - paperSheetSentOn
+        - writeOffs
         - rejections
         - events
         - paidCents
@@ -2652,6 +2653,12 @@ components:
           type: string
           format: date
           nullable: true
+        writeOffs:
+          type: array
+          maxItems: 3
+          items:
+            $ref: '#/components/schemas/WriteOff'
+          default: []
         rejections:
           type: array
           maxItems: 2
@@ -2669,7 +2676,7 @@ components:
           minimum: -100000000
           maximum: 100000000
           readOnly: true
-          description: Received from the fund and the insurer.
+          description: Remitted by the fund and the insurer.
         paidOn:
           type: string
           format: date
@@ -2713,7 +2720,7 @@ components:
           format: date
           nullable: true
     Payment:
-      description: Money received for one invoice. The phone writes only a patient's payments.
+      description: Money received for one invoice. The phone writes direct payments, whose remittanceId is null, and the invoiceId of a remitted payment whose isMatched is false.
       type: object
       additionalProperties: false
       required:
@@ -2721,6 +2728,7 @@ components:
         - invoiceId
         - invoiceNumber
         - remittanceId
+        - isMatched
         - payer
         - method
         - amountCents
@@ -2744,6 +2752,11 @@ components:
           type: string
           format: uuid
           nullable: true
+        isMatched:
+          type: boolean
+          default: false
+          readOnly: true
+          description: True when the server matched it by number. It is then a paid event of its invoice.
         payer:
           $ref: '#/components/schemas/Payer'
         method:
@@ -2797,6 +2810,20 @@ components:
           maxItems: 20
           items:
             $ref: '#/components/schemas/InvoicePrescription'
+    WriteOff:
+      description: The part of one payer's share that the nurse no longer expects.
+      type: object
+      additionalProperties: false
+      required:
+        - payer
+        - amountCents
+      properties:
+        payer:
+          $ref: '#/components/schemas/Payer'
+        amountCents:
+          type: integer
+          minimum: 1
+          maximum: 100000000
     InvoiceRejection:
       description: A payer's rejection that no later revision has answered.
       type: object
@@ -2822,7 +2849,7 @@ components:
           maxLength: 500
           nullable: true
     InvoiceEvent:
-      description: An entry of the log from which status, rejections, paidCents and paidOn are computed. A queued event holds what one revision bills one payer; 0 withdraws that payer's share.
+      description: An entry of the log from which status, rejections, paidCents and paidOn are computed. A queued event holds what one revision bills one payer; 0 withdraws that payer's share. A paid event is a matched payment, and a paid_manually event is an insurer's payment that the nurse recorded or assigned.
       type: object
       additionalProperties: false
       required:
@@ -2849,6 +2876,7 @@ components:
             - acknowledged
             - rejected
             - paid
+            - paid_manually
         revision:
           type: integer
           minimum: 1

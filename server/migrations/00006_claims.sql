@@ -52,6 +52,7 @@ CREATE TABLE payments (
     invoice_id uuid,
     invoice_number integer,
     remittance_id uuid,
+    is_matched boolean NOT NULL,
     payer text NOT NULL,
     method text NOT NULL,
     -- The unexplained part of a remittance is a sum of items, which can exceed an integer.

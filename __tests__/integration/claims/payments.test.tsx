@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
 import { waitUntil } from '../../../dev/stack/waitUntil';
-import { recordDirectPayment } from '../../../src/actions/claims/directPayments';
+import { recordDirectPayment } from '../../../src/actions/claims/manualPayments';
 import { setUpBackend } from '../harness/backend';
 import { fillField, tapButton, tapControl } from '../harness/gestures';
 import { openSentClaim, showClaimDetail, showClaimsTab } from './claimFixtures';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
 import { createExpense } from '../../../src/actions/accounting/expenses';
-import { recordDirectPayment } from '../../../src/actions/claims/directPayments';
+import { recordDirectPayment } from '../../../src/actions/claims/manualPayments';
 import { setServiceActive } from '../../../src/actions/optionalServices/setServiceActive';
 import { openSentClaim, waitForInvoice } from '../claims/claimFixtures';
 import { setUpBackend } from '../harness/backend';

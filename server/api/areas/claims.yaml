@@ -131,15 +131,19 @@ components:
         paidOn: { type: string, format: date, readOnly: true }
         reconciledOn: { type: string, format: date, nullable: true }
     Payment:
-      description: Money received for one invoice. The phone writes only direct payments, whose remittanceId is null.
+      description: >-
+        Money received for one invoice. The phone writes direct payments, whose remittanceId is null,
+        and the invoiceId of a remitted payment whose isMatched is false.
       type: object
       additionalProperties: false
-      required: [id, invoiceId, invoiceNumber, remittanceId, payer, method, amountCents, paidOn]
+      required: [id, invoiceId, invoiceNumber, remittanceId, isMatched, payer, method, amountCents, paidOn]
       properties:
         id: { type: string, format: uuid }
         invoiceId: { type: string, format: uuid, nullable: true, description: 'Null when the money matches no invoice.' }
         invoiceNumber: { type: integer, minimum: 1, maximum: 100000000, nullable: true, description: 'The number that the remittance quotes.' }
         remittanceId: { type: string, format: uuid, nullable: true }
+        isMatched:
+          { type: boolean, default: false, readOnly: true, description: 'True when the server matched it by number. It is then a paid event of its invoice.' }
         payer: { $ref: '#/components/schemas/Payer' }
         method: { $ref: '#/components/schemas/PaymentMethod' }
         amountCents: { type: integer, minimum: -100000000, maximum: 100000000, description: 'Negative for a recovery.' }
@@ -178,13 +182,13 @@ components:
       description: >-
         An entry of the log from which status, rejections, paidCents and paidOn are computed.
         A queued event holds what one revision bills one payer; 0 withdraws that payer's share.
-        A paid event is an item of a remittance, and a paid_directly event is an insurer's direct payment.
+        A paid event is a matched payment, and a paid_manually event is an insurer's payment that the nurse recorded or assigned.
       type: object
       additionalProperties: false
       required: [id, type, revision, occurredAt, payer, rejectCode, rejectText, amountCents, paidOn]
       properties:
         id: { type: string, minLength: 1, maxLength: 120, description: 'Unique within the invoice.' }
-        type: { type: string, enum: [queued, sent, acknowledged, rejected, paid, paid_directly] }
+        type: { type: string, enum: [queued, sent, acknowledged, rejected, paid, paid_manually] }
         revision: { type: integer, minimum: 1, maximum: 1000 }
         occurredAt: { type: string, format: date-time }
         payer: { allOf: [{ $ref: '#/components/schemas/Payer' }], nullable: true }

@@ -91,6 +91,7 @@ func (matcher eventMatcher) applyRemittance(event gateway.Event) error {
 func (matcher eventMatcher) applyItem(event gateway.Event, index int, item gateway.RemittanceItem) error {
 	payment := newPayment(event, index, item.AmountCents)
 	payment.InvoiceNumber, payment.InvoiceID = &item.Number, matcher.invoiceIDsByNumber[item.Number]
+	payment.IsMatched = new(payment.InvoiceID != nil)
 	if err := matcher.tx.Put(api.EntityNamePayment, payment); err != nil {
 		return err
 	}
@@ -110,6 +111,7 @@ func newPayment(event gateway.Event, index, amountCents int) api.Payment {
 	return api.Payment{
 		ID:           uuid.NewSHA1(event.ID, []byte(strconv.Itoa(index))),
 		RemittanceID: &event.ID,
+		IsMatched:    new(false),
 		Payer:        event.Payer,
 		Method:       api.PaymentMethodTransfer,
 		AmountCents:  amountCents,

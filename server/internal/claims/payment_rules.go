@@ -10,21 +10,23 @@ import (
 	"chevet.fr/server/internal/records"
 )
 
-// applyPaymentRules lets a phone write direct payments only, and keeps their invoices' logs in step.
+// applyPaymentRules lets a phone write direct payments and assign unmatched ones, and keeps their invoices' logs in step.
 func applyPaymentRules(tx *records.Transaction, change *records.Change) error {
 	if err := checkPaymentChange(change); err != nil {
 		return err
 	}
-	if err := logDirectPayment(tx, change.Stored.ID("invoiceId"), change.RecordID, nil); err != nil {
+	if err := logManualPayment(tx, change.Stored.ID("invoiceId"), change.RecordID, nil); err != nil {
 		return err
 	}
-	return logDirectPayment(tx, change.Proposed.ID("invoiceId"), change.RecordID, change.Proposed)
+	return logManualPayment(tx, change.Proposed.ID("invoiceId"), change.RecordID, change.Proposed)
 }
 
 func checkPaymentChange(change *records.Change) error {
 	isRemitted := change.Stored["remittanceId"] != nil || change.Proposed["remittanceId"] != nil
 	amountCents := change.Proposed.Int("amountCents")
 	switch {
+	case isAssignment(change):
+		return nil
 	case isRemitted && change.Operation == records.Restore:
 		// The gateway lists the remittance again, since the event cursor was restored too.
 		return records.ErrDiscard
@@ -37,9 +39,14 @@ func checkPaymentChange(change *records.Change) error {
 	}
 }
 
-// logDirectPayment replaces the event of paymentID in the invoice's log, so that an insurer that has paid
+// isAssignment is true when change edits only the invoiceId of a payment that the server did not match.
+func isAssignment(change *records.Change) bool {
+	return change.Stored["isMatched"] == false && change.Proposed.Equal(change.Stored.With(change.Proposed.Pick("invoiceId")))
+}
+
+// logManualPayment replaces the event of paymentID in the invoice's log, so that an insurer that has paid
 // is not billed again. A nil payment, or a patient's, leaves no event.
-func logDirectPayment(tx *records.Transaction, invoiceID, paymentID uuid.UUID, payment records.Fields) error {
+func logManualPayment(tx *records.Transaction, invoiceID, paymentID uuid.UUID, payment records.Fields) error {
 	fields, _, err := tx.Find(api.EntityNameInvoice, invoiceID)
 	if err != nil || fields["number"] == nil {
 		return err
@@ -48,11 +55,12 @@ func logDirectPayment(tx *records.Transaction, invoiceID, paymentID uuid.UUID, p
 	if err != nil {
 		return err
 	}
-	claim.Events.removeEvent(paymentID.String())
+	eventID := fmt.Sprintf("%s:%s", api.InvoiceEventTypePaidManually, paymentID)
+	claim.Events.removeEvent(eventID)
 	if payer := api.Payer(payment.String("payer")); slices.Contains(insurers, payer) {
 		// The revision of a share that was never billed is 0.
-		event := newServerEvent(api.InvoiceEventTypePaidDirectly, max(claim.computeShareState(payer).revision, 1), payer)
-		event.ID, event.AmountCents = paymentID.String(), new(payment.Int("amountCents"))
+		event := newServerEvent(api.InvoiceEventTypePaidManually, max(claim.computeShareState(payer).revision, 1), payer)
+		event.ID, event.AmountCents = eventID, new(payment.Int("amountCents"))
 		claim.Events.addEvents(event)
 	}
 	return tx.Update(api.EntityNameInvoice, invoiceID, claim.computeServerFields())

@@ -23,7 +23,7 @@ func (f fixture) setWriteOffs(invoice records.Fields, writeOffs ...records.Field
 
 var insurerWriteOff = records.Fields{"payer": "complementary", "amountCents": 400}
 
-func TestAPhoneWritesOnlyDirectPayments(t *testing.T) {
+func TestAPhoneCreatesOnlyDirectPayments(t *testing.T) {
 	f := startFixture(t, nil)
 	invoice := f.createSentInvoice()
 	for name, testCase := range map[string]struct {
@@ -92,4 +92,45 @@ func TestALaterRevisionDoesNotBillAWrittenOffShare(t *testing.T) {
 	f.sendInvoice(f.queueNextRevision(f.reloadInvoice(invoice), nil))
 
 	assert.Equal(t, []gateway.Share{{Payer: "fund", AmountCents: 600}}, f.gateway.listCalls()[1].Shares)
+}
+
+func TestAChequeForAShareThatALaterRevisionLoweredClearsItsRejection(t *testing.T) {
+	f := startFixture(t, nil)
+	firstRevision := f.createRejectedInvoice("fund")
+	f.sendInvoice(f.queueNextRevision(firstRevision, records.Fields{"fundShareCents": 900, "complementaryShareCents": 100}))
+	f.gateway.emitEvents(t, f.buildRejection(firstRevision, "complementary"))
+
+	require.Empty(t, f.pushRecord("payment", buildCheque(firstRevision).With(records.Fields{"amountCents": 100})))
+
+	assert.Equal(t, "paid", f.reloadInvoice(firstRevision)["status"])
+}
+
+// updatePayment changes the nurse's only payment, and returns the code of the refusal.
+func (f fixture) updatePayment(changes records.Fields) string {
+	return f.pushMutation(records.Fields{"entity": "payment", "recordId": f.listPayments("id")[0]["id"], "operation": "update", "fields": changes})
+}
+
+func TestAssignedMoneyClearsARejection(t *testing.T) {
+	f := startFixture(t, nil)
+	invoice := f.createRejectedInvoice("fund")
+	f.gateway.emitEvents(t, f.buildRemittance(600, map[int]int{99: 600}))
+
+	require.Empty(t, f.updatePayment(records.Fields{"invoiceId": invoice["id"]}))
+
+	assert.Equal(t, "paid", f.reloadInvoice(invoice)["status"])
+}
+
+func TestAPhoneCannotChangeTheAmountOfUnmatchedMoney(t *testing.T) {
+	f := startFixture(t, nil)
+	f.gateway.emitEvents(t, f.buildRemittance(600, nil))
+
+	assert.Equal(t, "server_owned", f.updatePayment(records.Fields{"amountCents": 601}))
+}
+
+func TestAPhoneCannotMoveAMatchedPayment(t *testing.T) {
+	f := startFixture(t, nil)
+	f.createSentInvoice()
+	f.gateway.emitEvents(t, f.buildRemittance(600, map[int]int{1: 600}))
+
+	assert.Equal(t, "server_owned", f.updatePayment(records.Fields{"invoiceId": nil}))
 }

@@ -1,6 +1,7 @@
 package claims
 
 import (
+	"cmp"
 	"slices"
 
 	"chevet.fr/server/api"
@@ -36,14 +37,15 @@ func (claim *invoice) computeShareState(payer api.Payer) shareState {
 		}
 	}
 	if state.status == api.InvoiceStatusRejected {
-		receivedCents := payerEvents.sumAmounts(api.InvoiceEventTypePaid) + payerEvents.sumAmounts(api.InvoiceEventTypePaidDirectly)
-		state.status = claim.resolveRejection(payer, state.billedCents-receivedCents)
+		receivedCents := payerEvents.sumAmounts(api.InvoiceEventTypePaid) + payerEvents.sumAmounts(api.InvoiceEventTypePaidManually)
+		// A later revision can change a share without billing its payer again. A draft's share of 0 is not withdrawn yet.
+		state.status = claim.resolveRejection(payer, cmp.Or(claim.getShareCents(payer), state.billedCents)-receivedCents)
 	}
 	return state
 }
 
 func getEventStatus(event api.InvoiceEvent) api.InvoiceStatus {
-	if event.Type == api.InvoiceEventTypePaidDirectly {
+	if event.Type == api.InvoiceEventTypePaidManually {
 		return api.InvoiceStatusPaid
 	}
 	return api.InvoiceStatus(event.Type)
@@ -81,7 +83,7 @@ func selectInvoiceStatus(shareStatuses []api.InvoiceStatus) api.InvoiceStatus {
 
 // decodeStatusFields decodes only what computeServerFields reads.
 func decodeStatusFields(fields records.Fields) (invoice, error) {
-	return records.Decode[invoice](fields.Pick("number", "status", "events", "writeOffs"))
+	return records.Decode[invoice](fields.Pick("number", "status", "fundShareCents", "complementaryShareCents", "events", "writeOffs"))
 }
 
 // computeServerFields returns the fields that follow from the event log and the write-offs. A draft stays a draft.

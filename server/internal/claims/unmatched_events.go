@@ -25,7 +25,7 @@ func storeUnmatchedEvent(tx *records.Transaction, number int, event api.InvoiceE
 	return nil
 }
 
-// takeUnmatchedEvents removes and returns the events kept for number, and assigns their payments to invoiceID.
+// takeUnmatchedEvents removes and returns the events kept for number, and matches their payments to invoiceID.
 func takeUnmatchedEvents(tx *records.Transaction, number int, invoiceID uuid.UUID) ([]api.InvoiceEvent, error) {
 	var rows []unmatchedEvent
 	err := tx.DB().Raw("DELETE FROM unmatched_events WHERE nurse_id = ? AND number = ? RETURNING *", tx.NurseID, number).Scan(&rows).Error
@@ -39,9 +39,21 @@ func takeUnmatchedEvents(tx *records.Transaction, number int, invoiceID uuid.UUI
 			continue
 		}
 		// A paid event has the id of its payment.
-		if err := tx.Update(api.EntityNamePayment, uuid.MustParse(row.ID), records.Fields{"invoiceId": invoiceID.String()}); err != nil {
+		if err := matchPayment(tx, uuid.MustParse(row.ID), invoiceID); err != nil {
 			return nil, err
 		}
 	}
 	return events, nil
+}
+
+// matchPayment overrides the invoice that the nurse may have assigned the payment to.
+func matchPayment(tx *records.Transaction, paymentID, invoiceID uuid.UUID) error {
+	payment, _, err := tx.Find(api.EntityNamePayment, paymentID)
+	if err != nil {
+		return err
+	}
+	if err := logManualPayment(tx, payment.ID("invoiceId"), paymentID, nil); err != nil {
+		return err
+	}
+	return tx.Update(api.EntityNamePayment, paymentID, records.Fields{"invoiceId": invoiceID, "isMatched": true})
 }

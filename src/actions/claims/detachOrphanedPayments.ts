@@ -1,5 +1,5 @@
 import { findRecord } from '../../database/readRecords';
-import { listDirectPayments } from '../../database/repositories/directPayments';
+import { listManualPayments } from '../../database/repositories/manualPayments';
 import { updateRecord } from '../../database/writeRecords';
 import type { ActionContext } from '../Action';
 
@@ -8,7 +8,7 @@ export async function detachOrphanedPayments(
   { transaction }: ActionContext,
   invoiceIds: string[],
 ): Promise<void> {
-  const payments = await listDirectPayments(transaction, invoiceIds);
+  const payments = await listManualPayments(transaction, invoiceIds);
   for (const { id, invoiceId } of payments) {
     if (invoiceId && !(await findRecord(transaction, 'invoice', invoiceId))) {
       await updateRecord(transaction, 'payment', id, { invoiceId: null });

@@ -1,4 +1,4 @@
-import { getClaim } from '../../database/repositories/directPayments';
+import { getClaim } from '../../database/repositories/manualPayments';
 import { updateRecord } from '../../database/writeRecords';
 import { canPassShareToPatient } from '../../domain/claims/balances';
 import { UserFacingError } from '../../localization/Message';

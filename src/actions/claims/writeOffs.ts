@@ -1,6 +1,6 @@
 import type { Payer } from '../../api/schema';
 import { getRecord } from '../../database/readRecords';
-import { getClaim } from '../../database/repositories/directPayments';
+import { getClaim } from '../../database/repositories/manualPayments';
 import { updateRecord } from '../../database/writeRecords';
 import { computeBalance, getPayableCents } from '../../domain/claims/balances';
 import type { ActionContext } from '../Action';

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { passShareToPatient } from '../../actions/claims/passShareToPatient';
 import {
+  canCorrectClaim,
   canPassShareToPatient,
   getPayableCents,
 } from '../../domain/claims/balances';
@@ -17,8 +18,8 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { CorrectionButton } from './CorrectionButton';
 import { DirectPaymentSheet } from './DirectPaymentSheet';
 
-function isAwaitingNurse({ status }: Claim): boolean {
-  return status === 'draft' || status === 'rejected';
+function isAwaitingNurse(claim: Claim): boolean {
+  return claim.status === 'draft' || canCorrectClaim(claim);
 }
 
 export function hasClaimActions(claim: Claim): boolean {
@@ -51,7 +52,7 @@ export function ClaimActions({ claim }: { claim: Claim }): ReactElement {
           }
         />
       )}
-      {claim.status === 'rejected' && <CorrectionButton invoice={claim} />}
+      {canCorrectClaim(claim) && <CorrectionButton invoice={claim} />}
       {canPassShareToPatient(claim) && (
         <Button
           label={t('passShare.label')}

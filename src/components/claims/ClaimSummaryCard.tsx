@@ -5,6 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setPaperSheetSent } from '../../actions/claims/setPaperSheetSent';
 import type { ClaimDetail } from '../../database/repositories/claimDetail';
+import {
+  findLatestPaymentDate,
+  listPayments,
+  sumAmounts,
+} from '../../domain/claims/balances';
 import { useClaimText } from '../../hooks/useClaimText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -35,7 +40,8 @@ export function ClaimSummaryCard({
   );
   const openPatient = (): void =>
     navigation.navigate('PatientDetail', { patientId: claim.patientId });
-  const { mode, paidOn, paperSheetSentOn } = claim;
+  const { mode, paperSheetSentOn } = claim;
+  const paidOn = findLatestPaymentDate(claim);
 
   return (
     <Card>
@@ -53,7 +59,7 @@ export function ClaimSummaryCard({
         {paidOn !== null && (
           <Typography variant="label" color="success">
             {t('detail.received', {
-              amount: formatMoney(claim.paidCents),
+              amount: formatMoney(sumAmounts(listPayments(claim))),
               date: formatDate(paidOn),
             })}
           </Typography>

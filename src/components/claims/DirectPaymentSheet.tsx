@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recordDirectPayment } from '../../actions/claims/directPayments';
+import { recordDirectPayment } from '../../actions/claims/manualPayments';
 import type { Payer } from '../../api/schema';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';

@@ -40,7 +40,7 @@ function BalanceBadge({
   if (balance.outstandingCents < 0) {
     return <Badge label={t('shares.overpaid')} tone="advisory" />;
   }
-  const reason = getDueReason(claim, balance, calendar);
+  const reason = getDueReason(claim, balance.payer, calendar);
   return (
     <Badge
       label={t(`shares.reasons.${reason}`)}

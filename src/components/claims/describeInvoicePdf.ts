@@ -99,7 +99,7 @@ function describePayments({
   formatMoney,
   formatDate,
 }: InvoicePdfInput): PdfBlock[] {
-  const patientPayments = claim.directPayments.filter(
+  const patientPayments = claim.manualPayments.filter(
     ({ payer }) => payer === 'patient',
   );
   if (patientPayments.length === 0) {

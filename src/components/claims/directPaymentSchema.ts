@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { DirectPaymentFields } from '../../actions/claims/directPayments';
+import type { DirectPaymentFields } from '../../actions/claims/manualPayments';
 import type { LocalDate } from '../../domain/dates';
 import { withMessage } from '../../localization/describeIssue';
 import { defineEuroAmount } from '../../utils/defineEuroAmount';

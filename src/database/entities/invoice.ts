@@ -5,9 +5,9 @@ import type { EntityDefinition } from '../EntityDefinition';
 
 type DerivedColumn = `${Payer}DueCents` | 'distanceMetres' | 'distanceCents';
 
-/** Before direct payments, which the invoiceBalance view subtracts. */
+/** Before manual payments, which the invoiceBalance view subtracts. */
 function computeDueCents(invoice: Invoice): Record<`${Payer}DueCents`, number> {
-  const claim = { ...invoice, directPayments: [] };
+  const claim = { ...invoice, manualPayments: [] };
   const getDueCents = (payer: Payer): number =>
     computeBalance(claim, payer).outstandingCents;
   return {

@@ -7,6 +7,7 @@ export const paymentEntity: EntityDefinition<Payment> = {
     invoiceId: 'text',
     invoiceNumber: 'number',
     remittanceId: 'text',
+    isMatched: 'boolean',
     payer: 'text',
     method: 'text',
     amountCents: 'number',

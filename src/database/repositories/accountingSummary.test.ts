@@ -30,6 +30,7 @@ function buildPayment(amountCents, paidOn, payer = 'fund') {
     invoiceId: null,
     invoiceNumber: null,
     remittanceId: null,
+    isMatched: false,
     payer,
     method: 'transfer',
     amountCents,

@@ -2,7 +2,7 @@ import type { Prescription } from '../../api/schema';
 import type { Claim } from '../../domain/claims/balances';
 import { findRecord, listRecordsByIds } from '../readRecords';
 import type { Reader } from '../schema';
-import { getClaim } from './directPayments';
+import { getClaim } from './manualPayments';
 
 export interface ClaimDetail {
   claim: Claim;

@@ -113,7 +113,7 @@ test('the stored totals equal those computed from the rows, after any sequence o
     id,
     invoiceId: id,
     payer,
-    remittanceId: fc.constantFrom(null, 'transfer'),
+    isMatched: fc.boolean(),
     amountCents: cents,
   });
   const write = fc.oneof(

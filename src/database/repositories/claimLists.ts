@@ -4,13 +4,13 @@ import type { Claim } from '../../domain/claims/balances';
 import { splitSearchWords } from '../../domain/searchText';
 import { decodeRows } from '../rowCodec';
 import type { Reader, RowOf } from '../schema';
-import { addDirectPayments } from './directPayments';
+import { addManualPayments } from './manualPayments';
 
 function loadClaims(
   reader: Reader,
   rows: RowOf<'invoice'>[],
 ): Promise<Claim[]> {
-  return addDirectPayments(reader, decodeRows('invoice', rows));
+  return addManualPayments(reader, decodeRows('invoice', rows));
 }
 
 /** Most recent care first. */
@@ -72,6 +72,18 @@ export async function listPaperSheetClaims(
   return loadClaims(reader, rows);
 }
 
+export async function findClaimByNumber(
+  reader: Reader,
+  invoiceNumber: number,
+): Promise<Claim | null> {
+  const rows = await reader
+    .selectFrom('invoice')
+    .selectAll()
+    .where('number', '=', invoiceNumber)
+    .execute();
+  return (await loadClaims(reader, rows))[0] ?? null;
+}
+
 /** Includes deleted patients, whose invoices are kept. */
 async function searchBilledPatientIds(
   reader: Reader,
@@ -109,14 +121,8 @@ export async function searchClaims(
 ): Promise<Claim[]> {
   const numberText = /^\s*(?:n[°ºo]?\.?|#)?\s*(\d{1,9})\s*$/i.exec(query)?.[1];
   if (numberText !== undefined) {
-    return loadClaims(
-      reader,
-      await reader
-        .selectFrom('invoice')
-        .selectAll()
-        .where('number', '=', Number(numberText))
-        .execute(),
-    );
+    const claim = await findClaimByNumber(reader, Number(numberText));
+    return claim ? [claim] : [];
   }
   const rows: RowOf<'invoice'>[] = [];
   for (const patientId of await searchBilledPatientIds(reader, query, limit)) {

@@ -7,7 +7,7 @@ import { PAYERS } from '../../domain/claims/balances';
 import type { Reader, Tables } from '../schema';
 
 /** A payment with what identifies it. Each added field is null until its record is pulled. */
-export interface Receipt extends Payment {
+export interface Receipt extends Omit<Payment, 'isMatched'> {
   /** The number of the matched invoice. */
   matchedNumber: number | null;
   /** The reference of the bank transfer. */

@@ -5,8 +5,10 @@ import {
   buildRejection,
 } from '../../../dev/factories/claims';
 import {
+  canCorrectClaim,
   canPassShareToPatient,
   computeBalance,
+  findLatestPaymentDate,
   isSettledByPatient,
 } from './balances';
 
@@ -35,10 +37,32 @@ test('a share that the insurer has partly paid cannot be passed to the patient',
   const claim = buildClaim({
     status: 'rejected',
     rejections: [buildRejection({ payer: 'complementary' })],
-    directPayments: [
+    manualPayments: [
       buildDirectPayment({ payer: 'complementary', amountCents: 200 }),
     ],
   });
 
   expect(canPassShareToPatient(claim)).toBe(false);
+});
+
+test('a rejection whose share is written off cannot be corrected', () => {
+  const claim = buildClaim({
+    status: 'rejected',
+    rejections: [buildRejection({ payer: 'fund' })],
+    writeOffs: [{ payer: 'fund', amountCents: 603 }],
+  });
+
+  expect(canCorrectClaim(claim)).toBe(false);
+});
+
+test('the latest payment can be a cheque, and not a recovery', () => {
+  const claim = buildClaim({
+    events: [
+      buildInvoiceEvent('paid', { amountCents: 603, paidOn: '2027-01-12' }),
+      buildInvoiceEvent('paid', { amountCents: -100, paidOn: '2027-01-20' }),
+    ],
+    manualPayments: [buildDirectPayment({ paidOn: '2027-01-15' })],
+  });
+
+  expect(findLatestPaymentDate(claim)).toBe('2027-01-15');
 });

@@ -1,11 +1,12 @@
 import type { Invoice, InvoiceEvent, Payer, Payment } from '../../api/schema';
+import type { LocalDate } from '../dates';
 import { isOnlyComplementaryRejected } from './rejectCodes';
 
 export const PAYERS: Payer[] = ['fund', 'complementary', 'patient'];
 
-/** An invoice with the payments that the nurse recorded, which no remittance reports. */
+/** An invoice with the payments that the nurse recorded or assigned. Those that the server matched are in its events. */
 export interface Claim extends Invoice {
-  directPayments: Payment[];
+  manualPayments: Payment[];
 }
 
 export interface PayerBalance {
@@ -21,19 +22,25 @@ export function sumAmounts(items: { amountCents: number | null }[]): number {
   return items.reduce((sum, item) => sum + (item.amountCents ?? 0), 0);
 }
 
-/** A recovery is a transfer with a negative amount. */
-export function listTransfers(invoice: Invoice, payer: Payer): InvoiceEvent[] {
-  return invoice.events.filter(
-    event => event.type === 'paid' && event.payer === payer,
-  );
+/** A recovery is a payment with a negative amount. */
+export function listPayments(claim: Claim): (InvoiceEvent | Payment)[] {
+  const matchedPayments = claim.events.filter(event => event.type === 'paid');
+  return [...matchedPayments, ...claim.manualPayments];
+}
+
+/** Ignores recoveries. */
+export function findLatestPaymentDate(claim: Claim): LocalDate | null {
+  const dates = listPayments(claim)
+    .filter(payment => (payment.amountCents ?? 0) >= 0)
+    .map(payment => payment.paidOn);
+  return dates.sort().pop() ?? null;
 }
 
 export function computeBalance(claim: Claim, payer: Payer): PayerBalance {
-  const isOfPayer = (item: { payer: Payer }): boolean => item.payer === payer;
+  const isOfPayer = (item: { payer: Payer | null }): boolean =>
+    item.payer === payer;
   const expectedCents = claim[`${payer}ShareCents`];
-  const receivedCents =
-    sumAmounts(listTransfers(claim, payer)) +
-    sumAmounts(claim.directPayments.filter(isOfPayer));
+  const receivedCents = sumAmounts(listPayments(claim).filter(isOfPayer));
   // Money that arrives after a write-off reduces it.
   const writtenOffCents = Math.min(
     sumAmounts(claim.writeOffs.filter(isOfPayer)),
@@ -65,6 +72,14 @@ export function getPayableCents(claim: Claim, payer: Payer): number {
 export function isSettledByPatient(claim: Claim): boolean {
   const { expectedCents, receivedCents } = computeBalance(claim, 'patient');
   return expectedCents > 0 && receivedCents >= expectedCents;
+}
+
+/** A rejection whose share the nurse has settled is cleared by the next sync. */
+export function canCorrectClaim(claim: Claim): boolean {
+  return (
+    claim.status === 'rejected' &&
+    claim.rejections.some(({ payer }) => getPayableCents(claim, payer) > 0)
+  );
 }
 
 /** The share moves whole, so the patient would be charged for any part that the insurer has paid. */

@@ -42,7 +42,7 @@ test('a direct payment settles what a transfer left due', () => {
   expect(
     findShare('fund', {
       events: [buildTransfer(500)],
-      directPayments: [buildDirectPayment({ payer: 'fund', amountCents: 103 })],
+      manualPayments: [buildDirectPayment({ payer: 'fund', amountCents: 103 })],
     }),
   ).toBeUndefined();
 });

@@ -2,7 +2,7 @@ import type { HolidayRules, Payer } from '../../api/schema';
 import { addLocalDays, toLocalDate } from '../dates';
 import type { LocalDate } from '../dates';
 import { addWorkingDays } from '../scoring/holidays';
-import { computeBalances, listTransfers } from './balances';
+import { computeBalances, listPayments } from './balances';
 import type { Claim, PayerBalance } from './balances';
 import { listOpenRejections } from './rejectCodes';
 
@@ -51,17 +51,19 @@ function getDueDate(
 
 export function getDueReason(
   claim: Claim,
-  { payer, receivedCents }: PayerBalance,
+  payer: Payer,
   { today, holidays }: PaymentCalendar,
 ): DueReason {
-  const transfers = listTransfers(claim, payer);
+  const payments = listPayments(claim).filter(
+    payment => payment.payer === payer,
+  );
   if (listOpenRejections(claim).some(rejection => rejection.payer === payer)) {
     return 'rejected';
   }
-  if (transfers.some(transfer => (transfer.amountCents ?? 0) < 0)) {
+  if (payments.some(payment => (payment.amountCents ?? 0) < 0)) {
     return 'recovered';
   }
-  if (receivedCents > 0 || transfers.length > 0) {
+  if (payments.length > 0) {
     return 'short';
   }
   return today > getDueDate(claim, payer, holidays) ? 'overdue' : 'awaited';
@@ -79,6 +81,6 @@ export function listDueShares(
     .filter(balance => balance.outstandingCents > 0)
     .map(balance => ({
       ...balance,
-      reason: getDueReason(claim, balance, calendar),
+      reason: getDueReason(claim, balance.payer, calendar),
     }));
 }

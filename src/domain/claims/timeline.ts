@@ -28,7 +28,7 @@ const TYPE_ORDER: InvoiceEvent['type'][] = [
   'paid',
 ];
 
-/** Returns null for a share entering the queue, which its sending stands for, and for a direct payment, which is listed apart. */
+/** Returns null for a share entering the queue, which its sending stands for, and for a manual payment, which is listed apart. */
 function getStep({
   type,
   revision,
@@ -41,7 +41,7 @@ function getStep({
       return revision > 1 ? 'resent' : 'sent';
     case 'paid':
       return (amountCents ?? 0) < 0 ? 'recovered' : 'paid';
-    case 'paid_directly':
+    case 'paid_manually':
       return null;
     default:
       return type;

@@ -9,7 +9,7 @@ import {
 } from '../../components/claims/ClaimActions';
 import { ClaimSummaryCard } from '../../components/claims/ClaimSummaryCard';
 import { ClaimTimeline } from '../../components/claims/ClaimTimeline';
-import { DirectPaymentRow } from '../../components/claims/DirectPaymentRow';
+import { ManualPaymentRow } from '../../components/claims/ManualPaymentRow';
 import { PayerBalances } from '../../components/claims/PayerBalances';
 import { RejectionNotice } from '../../components/claims/RejectionNotice';
 import { SharePdfButton } from '../../components/claims/SharePdfButton';
@@ -61,11 +61,11 @@ export function ClaimDetailScreen({
       <Section title={t('shares.title')}>
         <PayerBalances claim={claim} />
       </Section>
-      {claim.directPayments.length > 0 && (
+      {claim.manualPayments.length > 0 && (
         <Section title={t('payments.title')}>
           <Card>
-            {claim.directPayments.map(payment => (
-              <DirectPaymentRow key={payment.id} payment={payment} />
+            {claim.manualPayments.map(payment => (
+              <ManualPaymentRow key={payment.id} payment={payment} />
             ))}
           </Card>
         </Section>

@@ -1,67 +1,23 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DirectPaymentRow } from '../../components/claims/DirectPaymentRow';
-import { DetailRow } from '../../components/DetailRow';
+import { AssignPaymentSheet } from '../../components/claims/AssignPaymentSheet';
+import { UnmatchedPaymentCard } from '../../components/claims/UnmatchedPaymentCard';
 import { EmptyState } from '../../components/EmptyState';
-import { memoByValue } from '../../components/memoByValue';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Typography } from '../../components/Typography';
 import { listUnmatchedPayments } from '../../database/repositories/unmatchedPayments';
 import type { UnmatchedPayment } from '../../database/repositories/unmatchedPayments';
-import { useFormatters } from '../../hooks/useFormatters';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-
-function PaymentCardContent({
-  payment,
-}: {
-  payment: UnmatchedPayment;
-}): ReactElement {
-  const { t } = useTranslation(['claims', 'common']);
-  const { formatMoney, formatDate } = useFormatters();
-  if (payment.remittanceId === null) {
-    return (
-      <Card gap="small">
-        <DirectPaymentRow payment={payment} />
-        <Typography variant="secondary">
-          {t('unmatched.invoiceDeleted')}
-        </Typography>
-      </Card>
-    );
-  }
-  return (
-    <Card gap="small">
-      <DetailRow
-        label={t(`common:payers.${payment.payer}`)}
-        value={formatMoney(payment.amountCents)}
-        isEmphasized
-      />
-      <DetailRow
-        label={t('unmatched.transferDate')}
-        value={formatDate(payment.paidOn)}
-      />
-      {payment.reference !== null && (
-        <DetailRow label={t('unmatched.reference')} value={payment.reference} />
-      )}
-      {payment.invoiceNumber !== null && (
-        <DetailRow
-          label={t('unmatched.quotedNumber')}
-          value={String(payment.invoiceNumber)}
-        />
-      )}
-    </Card>
-  );
-}
-
-const PaymentCard = memoByValue(PaymentCardContent);
 
 export function UnmatchedPaymentsScreen(): ReactElement {
   const { t } = useTranslation('claims');
   const query = usePagedQuery(listUnmatchedPayments, null);
+  const [paymentToAssign, setPaymentToAssign] =
+    useState<UnmatchedPayment | null>(null);
   return (
     <Screen
       header={<ScreenHeader title={t('unmatched.title')} />}
@@ -74,7 +30,12 @@ export function UnmatchedPaymentsScreen(): ReactElement {
             <Notice tone="info" message={t('unmatched.explanation')} />
           ) : null
         }
-        renderItem={payment => <PaymentCard payment={payment} />}
+        renderItem={payment => (
+          <UnmatchedPaymentCard
+            payment={payment}
+            onAssign={setPaymentToAssign}
+          />
+        )}
         emptyState={
           <EmptyState
             glyph={CircleCheck}
@@ -83,6 +44,12 @@ export function UnmatchedPaymentsScreen(): ReactElement {
           />
         }
       />
+      {paymentToAssign && (
+        <AssignPaymentSheet
+          payment={paymentToAssign}
+          onClose={() => setPaymentToAssign(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ function refreshUnpaidInvoice(invoiceId: string): string {
 function selectDueCents(payer: string): string {
   return `max(0, ${payer}DueCents - (
     select coalesce(sum(amountCents), 0) from payment
-    where invoiceId = invoice.id and payer = '${payer}' and remittanceId is null
+    where invoiceId = invoice.id and payer = '${payer}' and not isMatched
   ))`;
 }
 
@@ -52,11 +52,11 @@ export const claimTotalsStatements: string[] = [
   `create trigger invoice_deleted after delete on invoice
     begin ${adjustInvoiceTotals('old')} ${refreshUnpaidInvoice('old.id')} end`,
 
-  `create trigger payment_inserted after insert on payment when new.remittanceId is null
+  `create trigger payment_inserted after insert on payment when not new.isMatched
     begin ${refreshUnpaidInvoice('new.invoiceId')} end`,
-  `create trigger payment_updated after update on payment when old.remittanceId is null or new.remittanceId is null
+  `create trigger payment_updated after update on payment when not old.isMatched or not new.isMatched
     begin ${refreshUnpaidInvoice('old.invoiceId')} ${refreshUnpaidInvoice('new.invoiceId')} end`,
-  `create trigger payment_deleted after delete on payment when old.remittanceId is null
+  `create trigger payment_deleted after delete on payment when not old.isMatched
     begin ${refreshUnpaidInvoice('old.invoiceId')} end`,
 
   `create trigger unpaidInvoice_inserted after insert on unpaidInvoice begin

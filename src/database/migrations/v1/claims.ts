@@ -54,13 +54,13 @@ export const claimsStatements: string[] = [
     invoiceId text,
     invoiceNumber integer,
     remittanceId text,
+    isMatched integer not null,
     payer text not null,
     method text not null,
     amountCents integer not null,
     paidOn text not null
   ) strict`,
   'create index payment_invoiceId on payment (invoiceId, paidOn)',
-  // Partial, so that a query for an invoice's direct payments cannot choose it.
   'create index payment_remittanceId on payment (remittanceId) where remittanceId is not null',
   'create index payment_paidOn on payment (paidOn)',
   ...claimTotalsStatements,

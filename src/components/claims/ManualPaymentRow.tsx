@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteDirectPayment } from '../../actions/claims/directPayments';
+import { removeManualPayment } from '../../actions/claims/manualPayments';
 import type { Payment } from '../../api/schema';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -11,7 +12,7 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 
-export function DirectPaymentRow({
+export function ManualPaymentRow({
   payment,
 }: {
   payment: Payment;
@@ -20,8 +21,9 @@ export function DirectPaymentRow({
   const { runAction } = useRuntime();
   const { formatMoney, formatDate } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useTask(() => runAction(deleteDirectPayment, payment.id));
+  const removal = useTask(() => runAction(removeManualPayment, payment.id));
   const amount = formatMoney(payment.amountCents);
+  const action = payment.remittanceId === null ? 'delete' : 'unassign';
 
   return (
     <>
@@ -30,19 +32,19 @@ export function DirectPaymentRow({
         subtitle={`${t(`payments.methods.${payment.method}`)} · ${formatDate(payment.paidOn)}`}
         trailing={
           <IconButton
-            glyph={Trash}
-            label={t('payments.delete', { amount })}
+            glyph={action === 'delete' ? Trash : Unlink}
+            label={t(`payments.${action}.label`, { amount })}
             onPress={() => setIsConfirming(true)}
           />
         }
       />
       {isConfirming && (
         <ConfirmSheet
-          title={t('payments.deleteTitle')}
-          message={t('payments.deleteMessage')}
-          confirmLabel={t('common:actions.delete')}
-          isDestructive
-          onConfirm={deletion.run}
+          title={t(`payments.${action}.title`)}
+          message={t(`payments.${action}.message`)}
+          confirmLabel={t(`payments.${action}.confirm`)}
+          isDestructive={action === 'delete'}
+          onConfirm={removal.run}
           onClose={() => setIsConfirming(false)}
         />
       )}

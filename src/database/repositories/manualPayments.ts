@@ -7,7 +7,7 @@ import { decodeRows } from '../rowCodec';
 import type { Reader } from '../schema';
 
 /** Oldest first. */
-export async function listDirectPayments(
+export async function listManualPayments(
   reader: Reader,
   invoiceIds: string[],
 ): Promise<Payment[]> {
@@ -15,24 +15,24 @@ export async function listDirectPayments(
     .selectFrom('payment')
     .selectAll()
     .where('invoiceId', 'in', selectValues(invoiceIds))
-    .where('remittanceId', 'is', null)
+    .where('isMatched', '=', 0)
     .orderBy('paidOn')
     .execute();
   return decodeRows('payment', rows);
 }
 
-export async function addDirectPayments(
+export async function addManualPayments(
   reader: Reader,
   invoices: Invoice[],
 ): Promise<Claim[]> {
-  const payments = await listDirectPayments(
+  const payments = await listManualPayments(
     reader,
     invoices.map(invoice => invoice.id),
   );
   const paymentsByInvoice = groupBy(payments, payment => payment.invoiceId);
   return invoices.map(invoice => ({
     ...invoice,
-    directPayments: paymentsByInvoice.get(invoice.id) ?? [],
+    manualPayments: paymentsByInvoice.get(invoice.id) ?? [],
   }));
 }
 
@@ -42,6 +42,6 @@ export async function getClaim(
 ): Promise<Claim> {
   return {
     ...(await getRecord(reader, 'invoice', invoiceId)),
-    directPayments: await listDirectPayments(reader, [invoiceId]),
+    manualPayments: await listManualPayments(reader, [invoiceId]),
   };
 }
