@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { loadCheckpoint } from './syncCursor';
 import { applyPage, requestPage } from './syncPages';
 import type { SyncPage } from './syncPages';
@@ -5,11 +6,6 @@ import type { SyncContext } from './SyncStep';
 
 /** Bounds how long a claim waits behind the history. */
 const PAGES_PER_RUN = 20;
-
-/** Lets the next request leave, and touches be handled, before a page is stored. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 /** Pulls part of a first sync's history. Each page downloads while the one before it is stored. */
 export async function pullHistory(context: SyncContext): Promise<void> {
@@ -27,6 +23,7 @@ export async function pullHistory(context: SyncContext): Promise<void> {
         : null;
     // Its failure is thrown below, once the current page is stored.
     nextPage?.catch(() => {});
+    // Lets that request leave first.
     await yieldToEventLoop();
     await applyPage(context, page);
     page = await nextPage;

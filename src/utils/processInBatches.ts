@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './yieldToEventLoop';
+
 const BATCH_SIZE = 200;
 
 export interface BatchOptions {
@@ -15,7 +17,7 @@ export async function processInBatches<Item>(
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     if (start > 0) {
       onProgress?.(start);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     if (signal?.aborted) {
       throw new Error(

@@ -1,3 +1,4 @@
+import type { TimeSlice } from '../../utils/TimeSlice';
 import type { RouteProblem } from './RouteProblem';
 import { joinSegments } from './segments';
 import type { Segment } from './segments';
@@ -158,16 +159,20 @@ function createNeighborhood(
 }
 
 /** Local search: applies improving moves until none is left. */
-export function improveRoute(
+export async function improveRoute(
   problem: RouteProblem,
   route: Route,
   latenessWeight: number,
-): Route {
+  timeSlice: TimeSlice,
+): Promise<Route> {
   const stopCount = route.length - 2;
   let neighborhood = createNeighborhood(problem, route, latenessWeight);
   let start = 1;
   let failureCount = 0;
   while (failureCount < stopCount) {
+    if (timeSlice.isOver()) {
+      await timeSlice.startNext();
+    }
     const improved =
       moveBlock(neighborhood, start) ?? reverseBlock(neighborhood, start);
     if (improved) {

@@ -1,3 +1,4 @@
+import { TimeSlice } from '../../utils/TimeSlice';
 import {
   computeScore,
   improveRoute,
@@ -9,8 +10,6 @@ import type { RouteProblem } from './RouteProblem';
 import { createStopSegments, joinSegments } from './segments';
 
 const DEFAULT_TIME_LIMIT_MS = 1000;
-/** Half a frame: the search yields this often, so the screen stays responsive. */
-const TIME_SLICE_MS = 8;
 /** A minute late outweighs any saving, so a feasible route beats an infeasible one. */
 const STRICT_LATENESS_WEIGHT = 1e6;
 /** Lets the search cross slightly late routes between two feasible ones. */
@@ -61,8 +60,17 @@ function perturbRoute(
   return perturbed;
 }
 
-function findLocalOptimum(problem: RouteProblem, start: Route): Solution {
-  const route = improveRoute(problem, start, STRICT_LATENESS_WEIGHT);
+async function findLocalOptimum(
+  problem: RouteProblem,
+  start: Route,
+  timeSlice: TimeSlice,
+): Promise<Solution> {
+  const route = await improveRoute(
+    problem,
+    start,
+    STRICT_LATENESS_WEIGHT,
+    timeSlice,
+  );
   const summary = route.reduce((head, tail) =>
     joinSegments(problem, head, tail),
   );
@@ -98,8 +106,12 @@ export async function optimizeRoute({
   const stopCount = segments.length - 1;
   const drawInteger = createIntegerGenerator();
   const deadline = Date.now() + timeLimitMs;
-  let sliceEnd = 0;
-  let best = findLocalOptimum(problem, [...segments, segments[0]!]);
+  const timeSlice = new TimeSlice();
+  let best = await findLocalOptimum(
+    problem,
+    [...segments, segments[0]!],
+    timeSlice,
+  );
   let current = best;
   let currentAge = 0;
   let bestAge = 0;
@@ -108,18 +120,20 @@ export async function optimizeRoute({
     bestAge < FAILURES_PER_STOP_BEFORE_STOPPING * stopCount &&
     Date.now() < deadline
   ) {
-    if (Date.now() >= sliceEnd) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
-      sliceEnd = Date.now() + TIME_SLICE_MS;
-    }
     const isRestart = currentAge > FAILURES_PER_STOP_BEFORE_RESTART * stopCount;
     const swapCount = isRestart
       ? stopCount
       : 1 + drawInteger(MAX_SWAPS_PER_PERTURBATION);
     const perturbed = perturbRoute(current.route, swapCount, drawInteger);
-    const candidate = findLocalOptimum(
+    const candidate = await findLocalOptimum(
       problem,
-      improveRoute(problem, perturbed, RELAXED_LATENESS_WEIGHT),
+      await improveRoute(
+        problem,
+        perturbed,
+        RELAXED_LATENESS_WEIGHT,
+        timeSlice,
+      ),
+      timeSlice,
     );
     currentAge++;
     bestAge++;
