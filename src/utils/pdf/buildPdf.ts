@@ -1,6 +1,7 @@
 import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument } from 'pdf-lib';
 import type { Documents, FontName } from '../../services/Documents';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { CachedFont } from './CachedFont';
 import { PageWriter } from './PageWriter';
 import type { Cell, RowStyle } from './PageWriter';
@@ -33,8 +34,8 @@ const ROWS_PER_TICK = 100;
 const OBJECTS_PER_TICK = 5;
 
 const FONT_OPTIONS = {
-  // pdf-lib's subset of Inter loses glyphs.
-  subset: false,
+  // fontkit's subsets corrupt glyphs of an odd byte length, so the font files are padded to even ones.
+  subset: true,
   // pdf-lib applies no glyph positioning, so computing it only costs time.
   features: { calt: false, ccmp: false, kern: false, mark: false, mkmk: false },
 };
@@ -69,7 +70,7 @@ async function drawTable(
   for (const [index, row] of rows.entries()) {
     writer.drawRow(toCells(row), TEXT_STYLES.tableRow, drawTitles);
     if ((index + 1) % ROWS_PER_TICK === 0) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
   }
   if (totalRow) {
