@@ -47,12 +47,14 @@ export function QuickBillAutosave({
       });
     }
     storeCurrentInput();
-    const subscriptions = [patientForm, prescriptionForm].map(form =>
-      form.subscribe({
-        formState: { values: true },
-        callback: storeCurrentInput,
-      }),
-    );
+    const listener = {
+      formState: { values: true },
+      callback: storeCurrentInput,
+    };
+    const subscriptions = [
+      patientForm.subscribe(listener),
+      prescriptionForm.subscribe(listener),
+    ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [hasInput, state, patientForm, prescriptionForm, storeInput, deleteInput]);
   return null;
