@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { getISODay } from 'date-fns/getISODay';
@@ -44,6 +45,10 @@ export function joinDateAndTime(
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
+  return toLocalDate(addMonths(parseISO(date), monthCount));
 }
 
 /** Negative when `end` is before `start`. */

@@ -17,8 +17,6 @@ import { rebuildDraft } from '../../domain/scoring/draftInvoices';
 import { getCareDate } from '../../domain/scoring/performedTime';
 import type { ActionContext } from '../Action';
 
-export type RescoreScope = { patientId: string } | { date: LocalDate };
-
 /** Stores the lines, shares and identifying data that follow from the current records. newDraft is not stored yet. */
 export async function refreshDrafts(
   { transaction }: Pick<ActionContext, 'transaction'>,
@@ -36,6 +34,7 @@ export async function refreshDrafts(
   }
 }
 
+/** The drafts of one day depend on each other, so whole days are rescored. */
 export async function rescoreDates(
   context: ActionContext,
   dates: LocalDate[],
@@ -66,14 +65,13 @@ async function listDraftDates(
   ];
 }
 
-/** Call after changing a billed fact. The drafts of one day depend on each other, so whole days are rescored. */
+/** Call after changing a billed fact of a patient or of their prescriptions. */
 export async function rescoreDrafts(
   context: ActionContext,
-  scope: RescoreScope,
+  { patientId }: { patientId: string },
 ): Promise<void> {
-  const dates =
-    'date' in scope
-      ? [scope.date]
-      : await listDraftDates(context.transaction, scope.patientId);
-  await rescoreDates(context, dates);
+  await rescoreDates(
+    context,
+    await listDraftDates(context.transaction, patientId),
+  );
 }

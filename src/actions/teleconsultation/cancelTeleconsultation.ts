@@ -6,7 +6,7 @@ import { isTeleconsultationAct } from '../../domain/teleconsultation/teleconsult
 import { applyCareChanges } from '../../domain/visits/careEntries';
 import { UserFacingError } from '../../localization/Message';
 import type { ActionContext } from '../Action';
-import { rescoreDrafts } from '../billing/rescoreDrafts';
+import { rescoreDates } from '../billing/rescoreDrafts';
 
 /** Deletes a teleconsultation and its act. The visit stays if it holds other care. */
 export async function cancelTeleconsultation(
@@ -39,5 +39,5 @@ export async function cancelTeleconsultation(
       plannedActs,
     });
   }
-  await rescoreDrafts(context, { date: getDatePart(visit.plannedAt) });
+  await rescoreDates(context, [getDatePart(visit.plannedAt)]);
 }

@@ -6,7 +6,7 @@ import type { LocalDateTime } from '../../domain/dates';
 import { createPlannedVisit } from '../../domain/scheduling/createPlannedVisit';
 import { createVisitAct } from '../../domain/visits/actChecklist';
 import type { ActionContext } from '../Action';
-import { rescoreDrafts } from '../billing/rescoreDrafts';
+import { rescoreDates } from '../billing/rescoreDrafts';
 
 export interface NewVisit {
   patientId: string;
@@ -32,6 +32,6 @@ export async function addVisit(
     careLocation,
   });
   await insertRecord(context.transaction, 'visit', visit);
-  await rescoreDrafts(context, { date });
+  await rescoreDates(context, [date]);
   return visit.id;
 }

@@ -1,11 +1,10 @@
 import { getRecord } from '../../database/readRecords';
 import { listPrescriptions } from '../../database/repositories/prescriptions';
-import { getDatePart } from '../../domain/dates';
 import {
   buildActChecklist,
   createVisitAct,
 } from '../../domain/visits/actChecklist';
-import { getVisitTime } from '../../domain/visits/visitState';
+import { getCareDate } from '../../domain/scoring/performedTime';
 import type { ActionContext } from '../Action';
 import { recordCare } from './recordCare';
 
@@ -57,7 +56,7 @@ export async function addPerformedAct(
     createVisitAct(
       actCode,
       await listPrescriptions(context.transaction, visit.patientId),
-      getDatePart(getVisitTime(visit)),
+      getCareDate(visit),
     );
   await recordCare(context, visitId, {
     performedActs: [...visit.performedActs, act],

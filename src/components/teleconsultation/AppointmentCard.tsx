@@ -4,7 +4,8 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TeleconsultationEntry } from '../../database/repositories/teleconsultations';
-import { getVisitTime, isVisitOpen } from '../../domain/visits/visitState';
+import { getCareTime } from '../../domain/scoring/performedTime';
+import { isVisitOpen } from '../../domain/visits/visitState';
 import { useActCatalogue } from '../../hooks/useActCatalogue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { BottomSheet } from '../BottomSheet';
@@ -29,7 +30,7 @@ export function AppointmentCard({
   );
   const closeSheet = (): void => setOpenSheet(null);
   const { visit, doctorName, videoUrl } = entry;
-  const time = getVisitTime(visit);
+  const time = getCareTime(visit);
   return (
     <Card>
       <ListRow

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TeleconsultationEntry } from '../../database/repositories/teleconsultations';
-import { getVisitTime, isVisitOpen } from '../../domain/visits/visitState';
+import { getCareTime } from '../../domain/scoring/performedTime';
+import { isVisitOpen } from '../../domain/visits/visitState';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootNavigation } from '../../navigation/types';
 import { formatFullName } from '../../utils/names';
@@ -29,7 +30,7 @@ function TeleconsultationCardView({
     >
       <ListRow
         title={formatFullName(patient)}
-        subtitle={`${formatDateTime(getVisitTime(visit))} · ${doctorName}`}
+        subtitle={`${formatDateTime(getCareTime(visit))} · ${doctorName}`}
         leading={<Avatar person={patient} />}
       />
       {visit.status === 'skipped' && <Badge label={t('list.skipped')} />}

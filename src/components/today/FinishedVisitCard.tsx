@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { RoundEntry } from '../../database/repositories/round';
 import { getTimePart } from '../../domain/dates';
 import { sumAmountCents } from '../../domain/scoring/scoredLines';
-import { getVisitTime } from '../../domain/visits/visitState';
+import { getCareTime } from '../../domain/scoring/performedTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootNavigation } from '../../navigation/types';
 import { formatFullName } from '../../utils/names';
@@ -61,7 +61,7 @@ function FinishedVisitCardView({ entry }: { entry: RoundEntry }): ReactElement {
           </Row>
           <Row gap="small">
             <Column fill>
-              <Typography variant="secondary">{`${getTimePart(getVisitTime(visit))} · ${description}`}</Typography>
+              <Typography variant="secondary">{`${getTimePart(getCareTime(visit))} · ${description}`}</Typography>
             </Column>
             <OutcomeBadge entry={entry} />
           </Row>

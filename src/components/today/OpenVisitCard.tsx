@@ -3,7 +3,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import type { RoundEntry } from '../../database/repositories/round';
 import { getTimePart } from '../../domain/dates';
-import { getVisitTime } from '../../domain/visits/visitState';
+import { getCareTime } from '../../domain/scoring/performedTime';
 import type { RootNavigation } from '../../navigation/types';
 import { formatFullName } from '../../utils/names';
 import { Avatar } from '../Avatar';
@@ -54,7 +54,7 @@ function OpenVisitCardView({
                   </Typography>
                   <Column>
                     <Typography variant="cardTitle" color="primary">
-                      {getTimePart(getVisitTime(visit))}
+                      {getTimePart(getCareTime(visit))}
                     </Typography>
                   </Column>
                 </Row>

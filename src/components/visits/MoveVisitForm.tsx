@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { moveVisit } from '../../actions/visits/moveVisit';
 import type { Visit } from '../../api/schema';
-import { getVisitTime } from '../../domain/visits/visitState';
+import { getCareTime } from '../../domain/scoring/performedTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
@@ -23,7 +23,7 @@ export function MoveVisitForm({
   const { t } = useTranslation('visit');
   const { runAction } = useRuntime();
   const { formatLongDate, formatTime } = useFormatters();
-  const [plannedAt, setPlannedAt] = useState(getVisitTime(visit));
+  const [plannedAt, setPlannedAt] = useState(getCareTime(visit));
   const move = useTask(async () => {
     await runAction(moveVisit, visit.id, plannedAt);
     onDone();

@@ -1,3 +1,4 @@
+import { sumBy } from '../../domain/sumBy';
 import type { Reader } from '../schema';
 
 export interface DeletionImpact {
@@ -24,6 +25,6 @@ export async function getDeletionImpact(
     .execute();
   return {
     hasSentInvoice: sentInvoice !== undefined,
-    draftTotalCents: drafts.reduce((sum, draft) => sum + draft.totalCents, 0),
+    draftTotalCents: sumBy(drafts, draft => draft.totalCents),
   };
 }

@@ -8,7 +8,8 @@ import type { LocalDate, LocalDateTime } from '../../domain/dates';
 import { isReminderDue } from '../../domain/reminders/automaticReminders';
 import { planAlerts } from '../../domain/reminders/planAlerts';
 import type { Alert } from '../../domain/reminders/planAlerts';
-import { getLateTime, getVisitTime } from '../../domain/visits/visitState';
+import { getCareTime } from '../../domain/scoring/performedTime';
+import { getLateTime } from '../../domain/visits/visitState';
 import { formatFullName } from '../../utils/names';
 import { listRecordsByIds } from '../readRecords';
 import { decodeRows } from '../rowCodec';
@@ -120,7 +121,7 @@ async function findLastDelayAt(
     .orderBy('performedAt', 'desc')
     .execute();
   const delayedVisit = visits.find(
-    visit => getVisitTime(visit) >= getLateTime(visit),
+    visit => getCareTime(visit) >= getLateTime(visit),
   );
   return delayedVisit?.performedAt ?? null;
 }

@@ -4,6 +4,7 @@ import { isActiveOn } from '../scheduling/carePeriod';
 import type { ScoredVisit } from '../scoring/scoreDay';
 import { findTariffAct, isDailyFee } from '../scoring/tariffTables';
 import type { VisitFacts } from '../scoring/VisitFacts';
+import { sumBy } from '../sumBy';
 import {
   createFinding,
   linkToPatient,
@@ -28,11 +29,11 @@ function sumPrescribedPerDay(
   { prescriptions, date }: VisitFacts,
   actCode: string,
 ): number {
-  return prescriptions
+  const prescribedActs = prescriptions
     .filter(prescription => isActiveOn(prescription, date))
     .flatMap(prescription => prescription.acts)
-    .filter(act => act.actCode === actCode)
-    .reduce((total, act) => total + act.perDay, 0);
+    .filter(act => act.actCode === actCode);
+  return sumBy(prescribedActs, act => act.perDay);
 }
 
 /** Only the visits in excess are blocked. A repeated daily fee is not an excess: it is billed once. */

@@ -1,6 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
 import type { TariffAct, TariffTable } from '../../api/schema';
-import { toInstant, toLocalDate } from '../dates';
+import { addLocalMonths } from '../dates';
 import type { LocalDate } from '../dates';
 import { isDailyFee } from '../scoring/tariffTables';
 import type { VisitFacts } from '../scoring/VisitFacts';
@@ -17,10 +16,6 @@ export interface HistoryQuery {
   actCodes: string[];
   fromDate: LocalDate;
   toDate: LocalDate;
-}
-
-export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
-  return toLocalDate(addMonths(toInstant(date), monthCount));
 }
 
 export function listCategoryCodes(

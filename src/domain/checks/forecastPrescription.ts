@@ -11,6 +11,7 @@ import type { ScoredVisit } from '../scoring/scoreDay';
 import { sumAmountCents } from '../scoring/scoredLines';
 import { computeShares } from '../scoring/shares';
 import { resolveVisitFacts } from '../scoring/VisitFacts';
+import { sumBy } from '../sumBy';
 import type { PastAct } from './actHistory';
 import { EARLY_CHECKS } from './checkDraft';
 import { deduplicateFindings } from './Finding';
@@ -143,10 +144,9 @@ export function forecastPrescription(
   const history = [...otherActs, ...acts];
   const distinctVisits = [...new Set(visits)];
   const lines = visits.flatMap(visit => visit.lines);
-  const remainderCents = visits.reduce(
-    (total, visit) =>
-      total + computeShares(visit.lines, 'patient').patientShareCents,
-    0,
+  const remainderCents = sumBy(
+    visits,
+    visit => computeShares(visit.lines, 'patient').patientShareCents,
   );
   return {
     amountsByTime: listAmountsByTime(visits),

@@ -1,11 +1,15 @@
 import type { ActCountLimit } from '../../api/schema';
-import { addLocalDays, countDaysBetween, getIsoWeekday } from '../dates';
+import {
+  addLocalDays,
+  addLocalMonths,
+  countDaysBetween,
+  getIsoWeekday,
+} from '../dates';
 import type { LocalDate } from '../dates';
 import type { ScoredVisit } from '../scoring/scoreDay';
 import type { BilledAct } from '../scoring/VisitFacts';
 import { countActs } from './actChecks';
 import {
-  addLocalMonths,
   findEpisodeStart,
   listCategoryCodes,
   MONTHS_PER_YEAR,

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { FundScheme, Patient, TravelZone } from '../../api/schema';
 import { withMessage } from '../../localization/describeIssue';
 import {
-  defineDecimal,
   defineInteger,
   defineOptionalText,
   defineRequiredText,
@@ -12,6 +11,7 @@ import { formatSsn } from '../identifiers/formatSsn';
 import { normalizeIdentifier } from '../identifiers/normalizeIdentifier';
 import { createId } from '../identifiers/recordIds';
 import { validateSsn } from '../identifiers/validateSsn';
+import { travelFormSchema } from '../visits/travelFormSchema';
 import { formatBirthDate, parseBirthDate } from './birthDateText';
 
 export interface PatientFormInput {
@@ -92,14 +92,8 @@ const phoneSchema = defineOptionalText(30).refine(
   withMessage('patients:errors.phone'),
 );
 
-const travelSchema = z
-  .object({
-    zone: z.enum(['plain', 'mountain', 'urban']).nullable(),
-    roundTripKm: z
-      .string()
-      .overwrite(text => text.trim() || '0')
-      .pipe(defineDecimal(0, 1000)),
-  })
+const travelSchema = travelFormSchema
+  .extend({ zone: travelFormSchema.shape.zone.nullable() })
   .transform(({ zone, roundTripKm }) =>
     zone === null ? null : { zone, roundTripKm },
   );

@@ -17,7 +17,7 @@ const MAX_MERGED_PHOTO_COUNT = 50;
 
 export const durationSchema = defineInteger(1, 365);
 
-export const actSchema = z
+const actSchema = z
   .object({
     id: z.uuid(),
     actCode: z.string().min(1).max(60),

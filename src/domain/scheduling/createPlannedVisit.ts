@@ -9,10 +9,7 @@ export type PlannedVisitFields = Pick<
   Partial<Visit>;
 
 /** Returns the id of the visit that a patient's prescriptions generate at slotAt. */
-export function deriveVisitId(
-  patientId: string,
-  slotAt: LocalDateTime,
-): string {
+function deriveVisitId(patientId: string, slotAt: LocalDateTime): string {
   return deriveId('visit', patientId, slotAt);
 }
 

@@ -25,6 +25,7 @@ export function resolvePerformedAt(
   return performedAt ?? (isOnSchedule(plannedAt, now) ? now : plannedAt);
 }
 
+/** The time under which the round lists the visit. */
 export function getCareTime(visit: VisitTimes): LocalDateTime {
   return visit.performedAt ?? visit.plannedAt;
 }

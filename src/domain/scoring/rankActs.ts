@@ -1,5 +1,6 @@
 import type { CareLocation, TariffAct, TariffTable } from '../../api/schema';
 import { groupBy } from '../groupBy';
+import { sumBy } from '../sumBy';
 import { createActLine, getActValue } from './actLines';
 import type { ActTerms } from './actLines';
 import { FULL_PERCENT, sumAmountCents } from './scoredLines';
@@ -43,10 +44,7 @@ function buildRankUnits(table: TariffTable, acts: TariffAct[]): RankUnit[] {
   return [...groupBy(entries, entry => entry.unitIndex).values()]
     .map(members => ({
       acts: members.map(({ act }) => act),
-      value: members.reduce(
-        (total, { act }) => total + getActValue(table, act),
-        0,
-      ),
+      value: sumBy(members, ({ act }) => getActValue(table, act)),
       isExempt: members.some(({ act }) => act.cumulation === 'exempt'),
     }))
     .sort((left, right) => right.value - left.value);

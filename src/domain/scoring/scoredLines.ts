@@ -1,4 +1,5 @@
 import type { InvoiceLine, TariffTable } from '../../api/schema';
+import { sumBy } from '../sumBy';
 import { getRateCents } from './tariffTables';
 
 export const FULL_PERCENT = 100;
@@ -65,5 +66,5 @@ export function createLine(
 export function sumAmountCents(
   lines: Pick<ScoredLine, 'amountCents'>[],
 ): number {
-  return lines.reduce((total, line) => total + line.amountCents, 0);
+  return sumBy(lines, line => line.amountCents);
 }

@@ -1,6 +1,6 @@
 import type { Visit } from '../../api/schema';
 import { getTimePart } from '../dates';
-import { getVisitTime } from './visitState';
+import { getCareTime } from '../scoring/performedTime';
 
 export type RoundPeriod = 'morning' | 'evening';
 
@@ -8,7 +8,7 @@ export type RoundPeriod = 'morning' | 'evening';
 export const EVENING_START_TIME = '14:00';
 
 export function getRoundPeriod(visit: Visit): RoundPeriod {
-  return getTimePart(getVisitTime(visit)) < EVENING_START_TIME
+  return getTimePart(getCareTime(visit)) < EVENING_START_TIME
     ? 'morning'
     : 'evening';
 }

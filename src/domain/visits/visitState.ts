@@ -5,13 +5,6 @@ import { hasFrozenLines } from '../scoring/BillingRecords';
 
 export const LATE_AFTER_MINUTES = 30;
 
-/** The time under which the round lists the visit. */
-export function getVisitTime(
-  visit: Pick<Visit, 'plannedAt' | 'performedAt'>,
-): LocalDateTime {
-  return visit.performedAt ?? visit.plannedAt;
-}
-
 /** An open visit is neither validated nor skipped. */
 export function isVisitOpen(visit: Pick<Visit, 'status'>): boolean {
   return visit.status === 'planned' || visit.status === 'done';

@@ -14,7 +14,7 @@ import {
   SkippedVisitRecord,
 } from '../../components/visits/VisitRecord';
 import { getRoundEntry } from '../../database/repositories/round';
-import { getVisitTime } from '../../domain/visits/visitState';
+import { getCareTime } from '../../domain/scoring/performedTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,7 +30,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
     return <FallbackScreen title={t('title')} query={query} />;
   }
   const { visit, patient, isFrozen } = entry;
-  const time = getVisitTime(visit);
+  const time = getCareTime(visit);
   const isSkipped = visit.status === 'skipped';
   const isReadOnly = isSkipped || isFrozen;
 
