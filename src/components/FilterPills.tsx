@@ -1,9 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { Chip } from './Chip';
 import type { Option } from './Chip';
+import { ChipScrollView } from './ChipScrollView';
 
 // Leaves part of the previous pill in view, to show that the row scrolls.
 const SCROLL_MARGIN = 3 * spacing.huge;
@@ -31,15 +33,7 @@ export function FilterPills<Value extends string>({
   }, [selectedOffset]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScrollView ref={scrollViewRef} role="tablist">
       {options.map(option => (
         <View
           key={option.value}
@@ -59,15 +53,6 @@ export function FilterPills<Value extends string>({
           />
         </View>
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexGrow: 0,
-    marginHorizontal: -spacing.gutter,
-    marginVertical: -spacing.tiny,
-  },
-  content: { gap: spacing.small, paddingHorizontal: spacing.gutter },
-});

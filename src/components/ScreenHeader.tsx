@@ -3,9 +3,8 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../theme/metrics';
-import { createStylesHook } from '../theme/useColors';
+import { sizes } from '../theme/metrics';
+import { HeaderFrame, MAX_HEADER_FONT_SCALE } from './HeaderFrame';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Typography } from './Typography';
@@ -43,12 +42,8 @@ export function ScreenHeader({
   trailing,
   children,
 }: ScreenHeaderProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
-    <Column
-      style={[styles.header, { paddingTop: insets.top + spacing.medium }]}
-    >
+    <HeaderFrame>
       <Row style={styles.titleRow}>
         {leading}
         <Column gap="none" fill>
@@ -56,7 +51,7 @@ export function ScreenHeader({
             variant="screenTitle"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </Typography>
@@ -64,7 +59,7 @@ export function ScreenHeader({
             <Typography
               variant="secondary"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {subtitle}
             </Typography>
@@ -73,19 +68,10 @@ export function ScreenHeader({
         {trailing}
       </Row>
       {children}
-    </Column>
+    </HeaderFrame>
   );
 }
 
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    header: {
-      paddingHorizontal: spacing.gutter,
-      paddingBottom: spacing.medium,
-      borderBottomWidth: 1,
-      borderBottomColor: colors.border,
-      backgroundColor: colors.card,
-    },
-    titleRow: { minHeight: sizes.touchTarget },
-  }),
-);
+const styles = StyleSheet.create({
+  titleRow: { minHeight: sizes.touchTarget },
+});

@@ -93,6 +93,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      paddingHorizontal: spacing.tiny,
       paddingTop: spacing.small,
       borderTopWidth: 1,
       borderTopColor: colors.border,

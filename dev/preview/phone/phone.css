@@ -37,3 +37,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Unlike a phone, react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../Chip';
 import type { Option } from '../Chip';
-import { Row } from '../Layout';
+import { ChipRow } from '../ChipRow';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldFrame';
 
@@ -21,13 +20,7 @@ export function ChoiceField<Value>({
 }: ChoiceFieldProps<Value>): ReactElement {
   return (
     <FieldFrame {...fieldProps}>
-      <Row
-        wrap
-        gap="small"
-        role="radiogroup"
-        aria-label={fieldProps.label}
-        style={styles.options}
-      >
+      <ChipRow role="radiogroup" aria-label={fieldProps.label}>
         {options.map(option => (
           <Chip
             key={option.label}
@@ -37,11 +30,7 @@ export function ChoiceField<Value>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { rowGap: 0 },
-});

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ALL_WEEKDAYS } from '../../domain/prescriptions/prescriptionFormSchema';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
 import { ChoiceField } from '../form/ChoiceField';
 import { FieldFrame } from '../form/FieldFrame';
 import { TextField } from '../form/TextField';
-import { ChipRow } from './ChipRow';
 import { formatWeekday } from './formatWeekday';
 import type { PrescriptionFormProps } from './PrescriptionFormProps';
 

@@ -6,9 +6,9 @@ import { getLastCareOn } from '../../domain/scheduling/carePeriod';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
 import { FormDateField, FormTextField } from '../form/FormFields';
 import { Column } from '../Layout';
-import { ChipRow } from './ChipRow';
 import type { PrescriptionFormProps } from './PrescriptionFormProps';
 
 const COMMON_DURATIONS = [1, 7, 10, 15, 30, 90];

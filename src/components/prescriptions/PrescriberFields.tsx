@@ -8,13 +8,13 @@ import type { Prescriber } from '../../domain/prescriptions/suggestPrescribers';
 import { useQuery } from '../../hooks/useQuery';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
 import { FormDateField, FormTextField } from '../form/FormFields';
 import { Notice } from '../Notice';
 import {
   IDENTIFIER_INPUT_PROPS,
   NAME_INPUT_PROPS,
 } from '../patients/inputProps';
-import { ChipRow } from './ChipRow';
 import type { PrescriptionFormProps } from './PrescriptionFormProps';
 
 interface PrescriberFieldsProps extends PrescriptionFormProps {

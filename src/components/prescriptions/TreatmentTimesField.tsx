@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalTime } from '../../domain/dates';
 import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
 import { FieldFrame } from '../form/FieldFrame';
-import { ChipRow } from './ChipRow';
 
 interface TreatmentTimesFieldProps {
   visitTimes: LocalTime[];

@@ -6,7 +6,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { takeDayOff, undoDayOff } from '../../actions/visits/skipVisit';
 import type { Visit } from '../../api/schema';
 import type { LocalDate } from '../../domain/dates';
@@ -16,8 +15,8 @@ import { useEntryAction } from '../../hooks/useEntryAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootNavigation } from '../../navigation/types';
 import { Chip } from '../Chip';
+import { ChipScrollView } from '../ChipScrollView';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { Row } from '../Layout';
 
 interface DayActionsProps {
   date: LocalDate;
@@ -38,33 +37,35 @@ export function DayActions({ date, visits }: DayActionsProps): ReactElement {
   const isDayOff = visits.some(isSkippedForDayOff);
 
   return (
-    <Row gap="small" wrap style={styles.actions}>
-      <Chip
-        glyph={Plus}
-        label={t('visit:add.title')}
-        onPress={() => navigation.navigate('AddVisit', { date })}
-      />
-      {plannedCount > 0 && (
+    <>
+      <ChipScrollView>
         <Chip
-          glyph={CalendarOff}
-          label={t('dayOff.action')}
-          onPress={() => setIsConfirming(true)}
+          glyph={Plus}
+          label={t('visit:add.title')}
+          onPress={() => navigation.navigate('AddVisit', { date })}
         />
-      )}
-      {isDayOff && (
-        <Chip
-          glyph={Undo2}
-          label={t('dayOff.restore')}
-          onPress={() => restoreDay(date)}
-        />
-      )}
-      {hasOptimizer && plannedCount > 1 && (
-        <Chip
-          glyph={Route}
-          label={t('optimize')}
-          onPress={() => navigation.navigate('TourOptimizer', { date })}
-        />
-      )}
+        {hasOptimizer && plannedCount > 1 && (
+          <Chip
+            glyph={Route}
+            label={t('optimize')}
+            onPress={() => navigation.navigate('TourOptimizer', { date })}
+          />
+        )}
+        {plannedCount > 0 && (
+          <Chip
+            glyph={CalendarOff}
+            label={t('dayOff.action')}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
+        {isDayOff && (
+          <Chip
+            glyph={Undo2}
+            label={t('dayOff.restore')}
+            onPress={() => restoreDay(date)}
+          />
+        )}
+      </ChipScrollView>
       {isConfirming && (
         <ConfirmSheet
           title={t('dayOff.title')}
@@ -77,10 +78,6 @@ export function DayActions({ date, visits }: DayActionsProps): ReactElement {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { rowGap: 0 },
-});

@@ -15,7 +15,7 @@ import { WellbeingCard } from '../discover/WellbeingCard';
 import { Column } from '../Layout';
 import { Notice } from '../Notice';
 import { Section } from '../Section';
-import { SyncStatusBanner } from '../sync/SyncStatusBanner';
+import { SyncNotices } from '../sync/SyncNotices';
 import { formatActSummary } from '../visits/formatActSummary';
 import { DailyFeeFlag } from './DailyFeeFlag';
 import { DayActions } from './DayActions';
@@ -64,7 +64,7 @@ export function Round({ date, entries, children }: RoundProps): ReactElement {
   }
 
   const header = (
-    <Column>
+    <Column gap="large">
       <RoundCounters entries={entries} />
       {nextEntry && (
         <Section title={t('nextVisit')}>{renderEntry(nextEntry)}</Section>
@@ -72,7 +72,7 @@ export function Round({ date, entries, children }: RoundProps): ReactElement {
       {isOver && visits.some(({ status }) => status === 'validated') && (
         <Notice tone="success" message={t('finished.all')} />
       )}
-      <SyncStatusBanner />
+      <SyncNotices />
       {children}
       <DailyFeeFlag date={date} />
       {entries.length === 0 ? (

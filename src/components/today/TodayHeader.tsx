@@ -8,8 +8,12 @@ import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import type { RootNavigation } from '../../navigation/types';
 import { Avatar } from '../Avatar';
+import { HeaderFrame, MAX_HEADER_FONT_SCALE } from '../HeaderFrame';
 import { IconButton } from '../IconButton';
-import { ScreenHeader } from '../ScreenHeader';
+import { Column, Row } from '../Layout';
+import { SyncStatusLine } from '../sync/SyncStatusLine';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
 
 const EVENING_GREETING_TIME = '18:00';
 
@@ -22,26 +26,39 @@ export function TodayHeader({
   dueReminderCount,
   children,
 }: TodayHeaderProps): ReactElement {
-  const { t } = useTranslation(['round', 'reminders']);
+  const { t } = useTranslation(['round', 'reminders', 'sync']);
   const navigation = useNavigation<RootNavigation>();
   const nurse = useQuery(findProfile).data ?? { firstName: '', lastName: '' };
   const isEvening = getTimePart(useNow()) >= EVENING_GREETING_TIME;
   return (
-    <ScreenHeader
-      title={t(isEvening ? 'greeting.evening' : 'greeting.morning', {
-        name: nurse.firstName,
-      })}
-      leading={<Avatar person={nurse} />}
-      trailing={
+    <HeaderFrame>
+      <Row>
+        <Avatar person={nurse} />
+        <Column fill>
+          <Touchable
+            accessibilityHint={t('sync:screenTitle')}
+            onPress={() => navigation.navigate('SyncStatus')}
+          >
+            <Typography
+              variant="screenTitle"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {t(isEvening ? 'greeting.evening' : 'greeting.morning', {
+                name: nurse.firstName,
+              })}
+            </Typography>
+            <SyncStatusLine />
+          </Touchable>
+        </Column>
         <IconButton
           glyph={Bell}
           label={t('reminders:title')}
           badgeCount={dueReminderCount}
           onPress={() => navigation.navigate('Reminders')}
         />
-      }
-    >
+      </Row>
       {children}
-    </ScreenHeader>
+    </HeaderFrame>
   );
 }

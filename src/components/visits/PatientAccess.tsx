@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../api/schema';
+import { formatAddress } from '../../domain/patients/formatAddress';
 import { toPhoneUrl } from '../../domain/patients/toPhoneUrl';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useRuntime';
@@ -39,7 +40,7 @@ export function PatientAccess({
     <Column gap="tiny">
       <Row gap="tiny">
         <Column fill>
-          <Typography variant="label">{address}</Typography>
+          <Typography variant="label">{formatAddress(address)}</Typography>
         </Column>
         {phone !== null && (
           <IconButton

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ViewProps } from 'react-native';
+import { Row } from './Layout';
+
+/** Chips that wrap onto as many lines as they need. */
+export function ChipRow(props: Omit<ViewProps, 'style'>): ReactElement {
+  return <Row {...props} wrap gap="small" style={styles.row} />;
+}
+
+// A chip's touch target already spaces the lines.
+const styles = StyleSheet.create({ row: { rowGap: 0 } });
