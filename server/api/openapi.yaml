@@ -167,6 +167,21 @@ paths:
                 $ref: '#/components/schemas/SessionGrant'
         default:
           $ref: '#/components/responses/Failure'
+  /auth/account-deletion:
+    post:
+      operationId: deleteAccount
+      summary: Delete the account and its data. Answers 409 `claims_undelivered` while a claim waits for the gateway.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletion'
+      responses:
+        "204":
+          description: Success.
+        default:
+          $ref: '#/components/responses/Failure'
   /me:
     get:
       operationId: getAccount
@@ -1045,6 +1060,14 @@ components:
           allOf:
             - $ref: '#/components/schemas/Profile'
           nullable: true
+    AccountDeletion:
+      type: object
+      required:
+        - currentPassword
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 72
     DeviceSession:
       type: object
       required:

@@ -8,7 +8,7 @@ CREATE TABLE nurses (
 
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     device_name text NOT NULL,
     created_at timestamptz NOT NULL,
     last_seen_at timestamptz NOT NULL,

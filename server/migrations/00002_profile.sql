@@ -1,6 +1,6 @@
 -- +goose Up
 CREATE TABLE profiles (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     first_name text NOT NULL,
     last_name text NOT NULL,

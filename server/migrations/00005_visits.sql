@@ -1,6 +1,6 @@
 -- +goose Up
 CREATE TABLE visits (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     patient_id uuid NOT NULL,
     slot_at timestamp,

@@ -1,6 +1,6 @@
 -- +goose Up
 CREATE TABLE invoices (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     patient_id uuid NOT NULL,
     visit_ids jsonb NOT NULL,
@@ -34,7 +34,7 @@ CREATE INDEX invoices_version ON invoices (nurse_id, version);
 CREATE UNIQUE INDEX invoices_number ON invoices (nurse_id, number) WHERE number IS NOT NULL;
 
 CREATE TABLE remittances (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     payer text NOT NULL,
     reference text NOT NULL,
@@ -47,7 +47,7 @@ CREATE TABLE remittances (
 CREATE INDEX remittances_version ON remittances (nurse_id, version);
 
 CREATE TABLE payments (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     invoice_id uuid,
     invoice_number integer,

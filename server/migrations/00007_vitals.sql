@@ -1,6 +1,6 @@
 -- +goose Up
 CREATE TABLE vital_signs (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     visit_id uuid NOT NULL,
     patient_id uuid NOT NULL,

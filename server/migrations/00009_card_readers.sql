@@ -1,6 +1,6 @@
 -- +goose Up
 CREATE TABLE card_readers (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     serial text NOT NULL,
     status text NOT NULL,

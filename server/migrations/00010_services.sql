@@ -1,6 +1,6 @@
 -- +goose Up
 CREATE TABLE service_activations (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     service text NOT NULL,
     active boolean NOT NULL,
@@ -12,7 +12,7 @@ CREATE TABLE service_activations (
 CREATE INDEX service_activations_version ON service_activations (nurse_id, version);
 
 CREATE TABLE expenses (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     category text NOT NULL,
     label text NOT NULL,
@@ -24,7 +24,7 @@ CREATE TABLE expenses (
 CREATE INDEX expenses_version ON expenses (nurse_id, version);
 
 CREATE TABLE teleconsultations (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     id uuid NOT NULL,
     patient_id uuid NOT NULL,
     visit_id uuid NOT NULL,

@@ -1,7 +1,7 @@
 -- +goose Up
 -- Every number in use, including those that only the gateway knew of after a restore.
 CREATE TABLE invoice_numbers (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     number integer NOT NULL,
     invoice_id uuid NOT NULL,
     PRIMARY KEY (nurse_id, number),
@@ -10,14 +10,14 @@ CREATE TABLE invoice_numbers (
 
 -- What only one invoice may bill: a visit, or a patient's daily fee for one date.
 CREATE TABLE billed_items (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     item_id uuid NOT NULL,
     invoice_id uuid NOT NULL,
     PRIMARY KEY (nurse_id, item_id)
 );
 
 CREATE TABLE submissions (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     number integer NOT NULL,
     revision integer NOT NULL,
     content json NOT NULL,
@@ -36,7 +36,7 @@ INSERT INTO gateway_cursor VALUES ('');
 
 -- Events about a number that no invoice has. After a restore, a phone may offer that invoice.
 CREATE TABLE unmatched_events (
-    nurse_id uuid NOT NULL REFERENCES nurses (id),
+    nurse_id uuid NOT NULL REFERENCES nurses (id) ON DELETE CASCADE,
     number integer NOT NULL,
     id text NOT NULL,
     content json NOT NULL,

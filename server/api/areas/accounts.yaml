@@ -126,6 +126,18 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SessionGrant' }
         default: { $ref: '#/components/responses/Failure' }
+  /auth/account-deletion:
+    post:
+      operationId: deleteAccount
+      summary: Delete the account and its data. Answers 409 `claims_undelivered` while a claim waits for the gateway.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccountDeletion' }
+      responses:
+        '204': { description: Success. }
+        default: { $ref: '#/components/responses/Failure' }
   /me:
     get:
       operationId: getAccount
@@ -177,6 +189,11 @@ components:
         email: { type: string, maxLength: 254 }
         createdAt: { type: string, format: date-time }
         profile: { allOf: [{ $ref: '#/components/schemas/Profile' }], nullable: true }
+    AccountDeletion:
+      type: object
+      required: [currentPassword]
+      properties:
+        currentPassword: { type: string, maxLength: 72 }
     DeviceSession:
       type: object
       required: [id, deviceName, createdAt, lastSeenAt, isCurrent]

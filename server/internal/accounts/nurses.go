@@ -74,3 +74,11 @@ func FindAccount(ctx context.Context, database *gorm.DB, nurseID uuid.UUID) (api
 	}
 	return account, nil
 }
+
+// DeleteNurse deletes the account, and by cascade her rows in every table.
+func DeleteNurse(transaction *gorm.DB, nurseID uuid.UUID) error {
+	if err := transaction.Where("id = ?", nurseID).Delete(&nurse{}).Error; err != nil {
+		return fmt.Errorf("delete nurse %s: %w", nurseID, err)
+	}
+	return nil
+}

@@ -16,25 +16,38 @@ import (
 // The status is not 401, which would sign the phone out.
 var errWrongPassword = apierror.New(http.StatusForbidden, "wrong_password", "currentPassword is wrong").WithField("currentPassword")
 
-// ChangePassword replaces the password and signs the nurse's other phones out.
-func (handler *Handler) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
-	principal := identity.GetPrincipal(ctx)
-	owner, err := getNurse(ctx, handler.database, principal.ID)
+// ConfirmPassword returns an error unless currentPassword is that of the calling nurse.
+func (handler *Handler) ConfirmPassword(ctx context.Context, currentPassword string) error {
+	_, err := handler.getConfirmedNurse(ctx, currentPassword)
+	return err
+}
+
+func (handler *Handler) getConfirmedNurse(ctx context.Context, currentPassword string) (nurse, error) {
+	owner, err := getNurse(ctx, handler.database, identity.GetNurseID(ctx))
 	if err != nil {
-		return nil, err
+		return nurse{}, err
 	}
-	isCorrect, err := handler.checkPassword(ctx, owner.Email, owner.PasswordHash, request.Body.CurrentPassword)
+	isCorrect, err := handler.checkPassword(ctx, owner.Email, owner.PasswordHash, currentPassword)
 	if err != nil {
-		return nil, err
+		return nurse{}, err
 	}
 	if !isCorrect {
-		return nil, errWrongPassword
+		return nurse{}, errWrongPassword
+	}
+	return owner, nil
+}
+
+// ChangePassword replaces the password and signs the nurse's other phones out.
+func (handler *Handler) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
+	owner, err := handler.getConfirmedNurse(ctx, request.Body.CurrentPassword)
+	if err != nil {
+		return nil, err
 	}
 	if owner.PasswordHash, err = hashNewPassword("newPassword", request.Body.NewPassword); err != nil {
 		return nil, err
 	}
 	err = handler.database.WithContext(ctx).Transaction(func(transaction *gorm.DB) error {
-		return replacePassword(transaction, owner, principal.SessionID)
+		return replacePassword(transaction, owner, identity.GetPrincipal(ctx).SessionID)
 	})
 	return api.ChangePassword204Response{}, err
 }

@@ -19,6 +19,7 @@ import (
 	"chevet.fr/server/internal/jobs"
 	"chevet.fr/server/internal/logging"
 	"chevet.fr/server/internal/metrics"
+	"chevet.fr/server/internal/photos"
 	"chevet.fr/server/internal/ratelimit"
 )
 
@@ -36,6 +37,7 @@ type App struct {
 	environment    config.Environment
 	pool           *sql.DB
 	metrics        *metrics.Metrics
+	photos         *photos.Store
 	handlers       handlers
 	authenticators map[string]identity.Authenticator
 	commands       map[string]command

@@ -32,6 +32,7 @@ func (practice *practice) listIsolationChecks() map[string]isolationCheck {
 		"listSessions":       practice.expectStatus(200, get, "/auth/sessions", nil),
 		"revokeSession":      practice.expectStatus(404, http.MethodDelete, "/auth/sessions/"+practice.sessionID.String(), nil),
 		"changePassword":     practice.expectStatus(204, put, "/auth/password", passwordChange),
+		"deleteAccount":      practice.expectStatus(204, post, accountDeletionPath, api.AccountDeletion{CurrentPassword: testserver.NursePassword}),
 		"getAccount":         practice.expectStatus(200, get, "/me", nil),
 		"saveProfile":        practice.expectStatus(400, put, "/me", practice.profile.Fields),
 		"syncRecords":        practice.checkSyncIsolation,

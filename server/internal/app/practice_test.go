@@ -134,8 +134,16 @@ func (practice *practice) uploadPhoto(t *testing.T, phone *testphone.Phone, trai
 	return phone.SendRequest(t, request)
 }
 
-// readOwnerData returns the owner's photo, and her rows in every table that has a nurse_id.
+// readOwnerData returns the owner's rows and photo.
 func (practice *practice) readOwnerData(t *testing.T) map[string][]string {
+	t.Helper()
+	data := practice.readOwnerRows(t)
+	data["photo"] = []string{string(practice.owner.Send(t, http.MethodGet, practice.photoPath, nil).Body)}
+	return data
+}
+
+// readOwnerRows returns the owner's rows in every table that has a nurse_id.
+func (practice *practice) readOwnerRows(t *testing.T) map[string][]string {
 	t.Helper()
 	database := practice.server.App.Database
 	var tables []string
@@ -145,7 +153,7 @@ func (practice *practice) readOwnerData(t *testing.T) map[string][]string {
 		ownerColumns[table] = "nurse_id"
 	}
 
-	data := map[string][]string{"photo": {string(practice.owner.Send(t, http.MethodGet, practice.photoPath, nil).Body)}}
+	data := map[string][]string{}
 	for table, column := range ownerColumns {
 		var rows []string
 		query := fmt.Sprintf("SELECT stored::text FROM %s AS stored WHERE %s = ? ORDER BY 1", table, column)

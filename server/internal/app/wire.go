@@ -15,6 +15,7 @@ type handlers struct {
 	photoHandlers
 	tariffHandlers
 	supportHandlers
+	accountDeletionHandlers
 }
 
 func (app *App) wireAreas() (err error) {
@@ -34,6 +35,7 @@ func (app *App) wireAreas() (err error) {
 	if app.handlers.photoHandlers, err = app.wirePhotos(); err != nil {
 		return err
 	}
+	app.handlers.accountDeletionHandlers = app.wireAccountDeletion()
 	if app.handlers.tariffHandlers, err = app.wireTariffs(); err != nil {
 		return err
 	}

@@ -14,10 +14,9 @@ func (app *App) wirePhotos() (photoHandlers, error) {
 	if err != nil {
 		return photoHandlers{}, err
 	}
-	store, err := photos.NewStore(settings, app.Database, app.Records, app.Logger)
-	if err != nil {
+	if app.photos, err = photos.NewStore(settings, app.Database, app.Records, app.Logger); err != nil {
 		return photoHandlers{}, err
 	}
-	app.Jobs.Schedule("photos:run_pending_cleanups", 10*time.Minute, store.RunPendingCleanups)
-	return photoHandlers{photos.NewHandler(store)}, nil
+	app.Jobs.Schedule("photos:run_pending_cleanups", 10*time.Minute, app.photos.RunPendingCleanups)
+	return photoHandlers{photos.NewHandler(app.photos)}, nil
 }

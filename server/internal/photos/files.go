@@ -17,8 +17,12 @@ const directoryPermissions = 0o700
 // are made of parsed ids only, never of text that a client chose.
 type photoDirectory string
 
+func getNurseDirectory(root string, nurseID uuid.UUID) string {
+	return filepath.Join(root, nurseID.String())
+}
+
 func newPhotoDirectory(root string, nurseID, prescriptionID uuid.UUID) photoDirectory {
-	return photoDirectory(filepath.Join(root, nurseID.String(), prescriptionID.String()))
+	return photoDirectory(filepath.Join(getNurseDirectory(root, nurseID), prescriptionID.String()))
 }
 
 func (directory photoDirectory) getPath(fileName string) string {

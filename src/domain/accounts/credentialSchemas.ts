@@ -57,3 +57,6 @@ export const passwordChangeSchema = z.object({
   currentPassword: passwordSchema,
   newPassword: newPasswordSchema,
 });
+export const accountDeletionSchema = z.object({
+  currentPassword: passwordSchema,
+});

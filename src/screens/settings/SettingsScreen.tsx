@@ -5,6 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '../../components/account/SignOutButton';
@@ -25,7 +26,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation(['settings', 'dataTransfer']);
+  const { t } = useTranslation(['settings', 'auth', 'dataTransfer']);
   const cardReader = useQuery(findCurrentCardReader).data;
   const version = useQuery(findTariffTable, useToday()).data?.version;
   return (
@@ -82,6 +83,12 @@ export function SettingsScreen({
           subtitle={t('dataTransfer:export.hint')}
           leading={<IconCircle glyph={FileDown} />}
           onPress={() => navigation.navigate('DataExport')}
+        />
+        <ListRow
+          title={t('auth:accountDeletion.title')}
+          subtitle={t('auth:accountDeletion.hint')}
+          leading={<IconCircle glyph={UserRoundX} tone="blocking" />}
+          onPress={() => navigation.navigate('AccountDeletion')}
         />
       </MenuSection>
       <SignOutButton />
