@@ -4,6 +4,8 @@ import { buildTreatment } from '../../../dev/factories/visits';
 import { setFakeTime } from '../../../dev/fakes/createFakeClock';
 import { setServiceActive } from '../../../src/actions/optionalServices/setServiceActive';
 import { createPatient } from '../../../src/actions/patients/createPatient';
+import { resumeCare } from '../../../src/actions/prescriptions/resumeCare';
+import { suspendCare } from '../../../src/actions/prescriptions/suspendCare';
 import { cancelTeleconsultation } from '../../../src/actions/teleconsultation/cancelTeleconsultation';
 import { planTeleconsultation } from '../../../src/actions/teleconsultation/planTeleconsultation';
 import { moveVisit } from '../../../src/actions/visits/moveVisit';
@@ -64,6 +66,11 @@ async function showWithConsent(app) {
   await tapButton(/Dr Vasseur/);
   await tapControl('switch', 'Patient’s consent');
   await screen.findByText(/^Obtained on 08\/01\/2027/);
+}
+
+async function billAsPlanned(app, visitId) {
+  const invoiceId = await app.runtime.runAction(validateAsPlanned, visitId);
+  return (await getInvoice(app, invoiceId)).lines;
 }
 
 async function listAlertTimes({ runtime }) {
@@ -214,14 +221,45 @@ test.each([
 ])('bills %s as %s', async (actCode, letterKey, amountCents) => {
   const { app, visitId } = await openPlannedTeleconsultation(actCode);
 
-  const invoice = await getInvoice(
-    app,
-    await app.runtime.runAction(validateAsPlanned, visitId),
-  );
-
-  expect(invoice.lines).toContainEqual(
+  expect(await billAsPlanned(app, visitId)).toContainEqual(
     expect.objectContaining({ letterKey, amountCents, prescriptionId: null }),
   );
+});
+
+describe('a teleconsultation planned during care', () => {
+  const suspension = { startOn: '2027-01-08', endOn: '2027-01-09' };
+
+  async function suspendItsCare() {
+    const entry = await openPlannedTeleconsultation(
+      'teleconsultation_with_care',
+    );
+    const { app, patientId } = entry;
+    await app.runtime.runAction(suspendCare, { patientId }, suspension);
+    return entry;
+  }
+
+  test('is billed as TLD when that care is suspended', async () => {
+    const { app, visitId } = await suspendItsCare();
+
+    expect(await billAsPlanned(app, visitId)).toMatchObject([
+      { letterKey: 'TLD', amountCents: 1500 },
+    ]);
+  });
+
+  test('is billed as TLS again when that care resumes', async () => {
+    const { app, visitId, patientId } = await suspendItsCare();
+
+    await app.runtime.runAction(
+      resumeCare,
+      patientId,
+      suspension,
+      suspension.startOn,
+    );
+
+    expect(await billAsPlanned(app, visitId)).toContainEqual(
+      expect.objectContaining({ letterKey: 'TLS', amountCents: 1000 }),
+    );
+  });
 });
 
 test.each(['teleconsultation_at_home', 'teleconsultation_with_care'])(

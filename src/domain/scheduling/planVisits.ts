@@ -3,6 +3,7 @@ import type { Prescription, Visit } from '../../api/schema';
 import { addLocalMinutes, getDatePart } from '../dates';
 import type { LocalDate, LocalDateTime } from '../dates';
 import { groupBy } from '../groupBy';
+import { matchTeleconsultationToCare } from '../teleconsultation/teleconsultationActs';
 import { isVisitOpen } from '../visits/visitState';
 import { assignOccurrences } from './assignOccurrences';
 import type { SlotVisit } from './assignOccurrences';
@@ -137,6 +138,9 @@ export function planVisits(input: PlanInput): PlanChanges {
     care.plannedActs.push(...otherActs);
     if (otherActs.length > 0 || status === 'done') {
       care.careLocation = careLocation;
+    }
+    if (status === 'planned') {
+      care.plannedActs = matchTeleconsultationToCare(care);
     }
     const isPrescribed = care.plannedActs.length > 0;
     const isChanged = !dequal(care, { plannedActs, careLocation });
