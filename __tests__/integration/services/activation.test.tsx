@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createExpense } from '../../../src/actions/accounting/expenses';
 import { setServiceActive } from '../../../src/actions/optionalServices/setServiceActive';
+import { planTeleconsultation } from '../../../src/actions/teleconsultation/planTeleconsultation';
 import { openApp, showScreens } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import { tapTab } from '../harness/gestures';
 import {
   addPatientInCare,
+  listVisits,
   openNewPractice,
   TODAY,
 } from '../round/arrangeRound';
@@ -55,6 +57,30 @@ test('Today offers no optimization while the optimizer is off', async () => {
   await screen.findAllByText('Odette Marchand');
   expect(screen.queryByText('Optimize the round')).toBeNull();
 });
+
+test.each([
+  ['tour_optimizer', 'Locate this home', 'Dr Vasseur'],
+  ['teleconsultation', 'Dr Vasseur', 'Locate this home'],
+])(
+  'Visit shows the card of %s alone while the other services are off',
+  async (service, shownText, hiddenText) => {
+    const { app } = await openPracticeWithService(backend, service);
+    const patient = await addPatientInCare(app, { coordinates: null });
+    const [visit] = await listVisits(app);
+    await app.runtime.runAction(planTeleconsultation, patient.id, {
+      actCode: 'teleconsultation_with_care',
+      careVisitId: visit.id,
+      doctorName: 'Dr Vasseur',
+      videoUrl: 'https://visio.example.org/a1',
+    });
+    await showScreens(app);
+
+    fireEvent.press(await screen.findByText(/^SC injection/));
+
+    await screen.findByText(shownText);
+    expect(screen.queryByText(hiddenText)).toBeNull();
+  },
+);
 
 test('a service that was switched off still has its data, on a new phone too', async () => {
   const { app, nurse } = await openPracticeWithService(backend, 'accounting');
