@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { EntityName } from '../api/schema';
+import { selectValues } from './bulkStatements';
 import { decodeRows } from './rowCodec';
 import type { Reader, RecordOf, RowOf } from './schema';
 
@@ -13,12 +13,7 @@ export async function listRecordsByIds<Entity extends EntityName>(
   const rows = await reader
     .selectFrom(table)
     .selectAll()
-    // One JSON parameter, because SQLite limits the number of parameters.
-    .where(
-      'id',
-      'in',
-      sql<string>`(select value from json_each(${JSON.stringify(ids)}))`,
-    )
+    .where('id', 'in', selectValues(ids))
     .execute();
   return decodeRows(entity, rows as RowOf<Entity>[]);
 }

@@ -1,8 +1,7 @@
+import { HttpStatusCode } from 'axios';
 import type { i18n as I18n } from 'i18next';
 import { getHttpStatus, isNetworkFailure } from '../api/apiErrors';
 import { translateMessage, UserFacingError } from './Message';
-
-const HTTP_TOO_MANY_REQUESTS = 429;
 
 /** Returns what to tell the nurse about error. Technical text is never shown. */
 export function describeError(i18n: I18n, error: unknown): string {
@@ -12,7 +11,7 @@ export function describeError(i18n: I18n, error: unknown): string {
   if (isNetworkFailure(error)) {
     return i18n.t('errors.network');
   }
-  if (getHttpStatus(error) === HTTP_TOO_MANY_REQUESTS) {
+  if (getHttpStatus(error) === HttpStatusCode.TooManyRequests) {
     return i18n.t('errors.tooManyRequests');
   }
   return i18n.t('errors.unexpected');

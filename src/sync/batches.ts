@@ -1,10 +1,9 @@
+import { HttpStatusCode } from 'axios';
 import { getHttpStatus } from '../api/apiErrors';
 
 export const MAX_BATCH_COUNT = 500;
 /** In UTF-16 code units. Small enough to upload over 2G within the request timeout. */
 const MAX_BATCH_LENGTH = 250_000;
-
-const PAYLOAD_TOO_LARGE = 413;
 
 /** Returns the longest prefix of items that fits in a request, and at least one item. */
 export function takeBatch<Item>(
@@ -29,7 +28,10 @@ export async function sendBatch<Item, Response>(
   try {
     return { sentItems: items, response: await sendItems(items) };
   } catch (error) {
-    if (getHttpStatus(error) !== PAYLOAD_TOO_LARGE || items.length <= 1) {
+    if (
+      getHttpStatus(error) !== HttpStatusCode.PayloadTooLarge ||
+      items.length <= 1
+    ) {
       throw error;
     }
     return sendBatch(items.slice(0, Math.ceil(items.length / 2)), sendItems);
