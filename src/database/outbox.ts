@@ -94,6 +94,15 @@ export async function requeueDependentMutations(
   }
 }
 
+export async function hasMutations(reader: Reader): Promise<boolean> {
+  const rows = await reader
+    .selectFrom('outbox')
+    .select('id')
+    .limit(1)
+    .execute();
+  return rows.length > 0;
+}
+
 export function listPendingRows(
   reader: Reader,
   limit: number,

@@ -1,6 +1,6 @@
 import type { ChangedRecords, EntityName } from '../api/schema';
 import { ENTITY_NAMES } from '../database/entityNames';
-import { listMutationsOfRecords } from '../database/outbox';
+import { hasMutations, listMutationsOfRecords } from '../database/outbox';
 import type { LocalMutation } from '../database/outbox';
 import type { Reader, RecordOf, WriteTransaction } from '../database/schema';
 import { storeRecords } from '../database/storeRecords';
@@ -46,11 +46,14 @@ export async function applyPulledRecords(
   transaction: WriteTransaction,
   changedRecords: ChangedRecords,
 ): Promise<void> {
+  const hasEdits = await hasMutations(transaction);
   for (const entity of ENTITY_NAMES) {
     const pulledRecords: AnyRecord[] = changedRecords[entity] ?? [];
     if (pulledRecords.length > 0) {
       const recordIds = pulledRecords.map(record => record.id);
-      const edits = await listLocalEdits(transaction, entity, recordIds);
+      const edits = hasEdits
+        ? await listLocalEdits(transaction, entity, recordIds)
+        : [];
       await storeRecords(
         transaction,
         entity,
