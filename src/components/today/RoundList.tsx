@@ -15,6 +15,9 @@ import { Row } from '../Layout';
 import { screenContentStyle } from '../Screen';
 import { Typography } from '../Typography';
 
+/** The header, with the next visit, takes most of the first screen. */
+const INITIAL_ITEM_COUNT = 5;
+
 function PeriodHeading({ period }: { period: RoundPeriod }): ReactElement {
   const { t } = useTranslation('round');
   return (
@@ -65,6 +68,7 @@ export function RoundList({
           renderEntry(item)
         )
       }
+      initialNumToRender={INITIAL_ITEM_COUNT}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
