@@ -132,6 +132,34 @@ test('scenario 5: converges when rows change between two pages of a first sync',
   );
 });
 
+test('pushes a change made during a first sync before the rest of the history', async () => {
+  const { phone, tablet } = await startPracticeWithTablet();
+  await addRecords(phone, 'reminder', buildOldReminders(THREE_PAGES));
+  await synchronizeApps(phone);
+  await clearSyncCursor(tablet.runtime);
+  const mutationCounts = [];
+  tablet.services.transport.interceptRequests(
+    async (request, forwardRequest) => {
+      if (request.url === '/sync') {
+        mutationCounts.push(JSON.parse(request.data).mutations.length);
+      }
+      // The second request pulls the first page of history.
+      if (request.url === '/sync' && mutationCounts.length === 2) {
+        await addRecords(tablet, 'reminder', [buildReminder()]);
+        await waitUntil(
+          'the change is counted',
+          () => tablet.runtime.sync.store.getState().pendingCount === 1,
+        );
+      }
+      return forwardRequest();
+    },
+  );
+
+  await synchronizeApps(tablet);
+
+  expect(mutationCounts.slice(0, 3)).toEqual([0, 0, 1]);
+});
+
 /** After stepLimit commits, cursor writes, requests and replies, all of them fail, as in a killed app. */
 function installKillSwitch({ services }) {
   const killSwitch = { stepLimit: Infinity };
