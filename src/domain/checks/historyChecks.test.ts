@@ -119,10 +119,9 @@ test('a recorded prior agreement clears the advisory', async () => {
 
 describe('a daily fee on 8 January 2027', () => {
   const checkDailyFee = async () =>
-    checkSeries(
-      await prescribeFrom('2027-01-08', ['daily_fee_light']),
-      '2027-01-08',
-    );
+    fixture.checkVisit(await prescribeFrom('2027-01-08', ['daily_fee_light']), {
+      plannedAt: '2027-01-08T18:00',
+    });
 
   test.each([
     ['2026-01-07', ['advisory bsi_missing']],
