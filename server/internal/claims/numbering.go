@@ -65,8 +65,8 @@ func encodeSubmission(tx *records.Transaction, claim invoice) (*string, error) {
 // invoice bills one of the items. The nurse's version lock makes max(number) + 1 safe.
 const registerStatement = `
 WITH conflicts AS (
-	SELECT FROM billed_items
-	WHERE nurse_id = @nurseID AND item_id = ANY (CAST(@itemIDs AS uuid[])) AND invoice_id <> @invoiceID
+	SELECT FROM unnest(CAST(@itemIDs AS uuid[])) requested_id
+	WHERE (SELECT invoice_id FROM billed_items WHERE nurse_id = @nurseID AND item_id = requested_id) <> @invoiceID
 ), existing AS (
 	SELECT number FROM invoice_numbers WHERE nurse_id = @nurseID AND invoice_id = @invoiceID
 ), assigned AS (

@@ -24,7 +24,8 @@ type entity struct {
 	// defaults holds the value of each field that a new record may omit.
 	defaults Fields
 	// jsonExpression is the SQL expression that renders a row as the API's JSON.
-	jsonExpression string
+	jsonExpression  string
+	upsertStatement string
 }
 
 var capitalLetter = regexp.MustCompile("[A-Z]")
@@ -53,6 +54,7 @@ func newEntity(registered registration, document *openapi3.T) (*entity, error) {
 		selections = append(selections, fmt.Sprintf("%s AS %q", formatColumn(result.columns[name], schema), name))
 	}
 	result.jsonExpression = fmt.Sprintf("(SELECT row_to_json(fields) FROM (SELECT %s) fields)", strings.Join(selections, ", "))
+	result.upsertStatement = result.buildUpsert()
 	return result, nil
 }
 

@@ -89,7 +89,7 @@ func (tx *Transaction) addEntityWrites(compound *compoundStatement, described *e
 		compound.add("DELETE FROM tombstones WHERE nurse_id = ? AND id = ANY(CAST(? AS uuid[])) AND entity = ?",
 			tx.NurseID, formatIDArray(recreatedIDs), described.name)
 	}
-	if err := addInsert(compound, described.buildUpsert(), tx.NurseID, upsertedRows); err != nil {
+	if err := addInsert(compound, described.upsertStatement, tx.NurseID, upsertedRows); err != nil {
 		return err
 	}
 	return addInsert(compound, `

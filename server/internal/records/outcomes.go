@@ -27,9 +27,11 @@ func (tx *Transaction) loadOutcomes(mutations []api.Mutation) (map[uuid.UUID]mut
 		ids[index] = mutation.ID
 	}
 	var outcomes []mutationOutcome
-	err := tx.database.Select("id", "refusal").
-		Where("nurse_id = ? AND id = ANY(CAST(? AS uuid[]))", tx.NurseID, formatIDArray(ids)).
-		Find(&outcomes).Error
+	// With id = ANY(...), PostgreSQL may read all of the nurse's outcomes.
+	err := tx.database.Raw(`
+		SELECT found.* FROM unnest(CAST(? AS uuid[])) requested_id,
+		LATERAL (SELECT id, refusal FROM mutation_outcomes WHERE nurse_id = ? AND id = requested_id LIMIT 1) found`,
+		formatIDArray(ids), tx.NurseID).Find(&outcomes).Error
 	if err != nil {
 		return nil, fmt.Errorf("read mutation outcomes: %w", err)
 	}
