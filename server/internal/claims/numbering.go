@@ -108,7 +108,7 @@ func (service *Service) registerInvoice(tx *records.Transaction, change *records
 		"content":    content,
 		"hasContent": content != nil,
 		"dueSeconds": service.settings.SweepInterval.Seconds(),
-	}).Scan(&numbering)
+	}).Find(&numbering)
 	if result.Error != nil {
 		return fmt.Errorf("number invoice %s: %w", claim.ID, result.Error)
 	}

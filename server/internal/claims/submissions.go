@@ -35,7 +35,7 @@ func selectSubmission(database *gorm.DB, key submissionKey) *gorm.DB {
 
 func findSubmission(database *gorm.DB, key submissionKey) (submission, bool, error) {
 	var found submission
-	result := selectSubmission(database, key).Select("content, reply, attempt_count, leased_until > now() AS is_leased").Scan(&found)
+	result := selectSubmission(database, key).Select("content, reply, attempt_count, leased_until > now() AS is_leased").Find(&found)
 	if result.Error != nil {
 		return found, false, fmt.Errorf("read submission %s: %w", key, result.Error)
 	}

@@ -36,7 +36,7 @@ func readCounter(database *gorm.DB, nurseID uuid.UUID) (versionCounter, error) {
 
 func queryCounter(database *gorm.DB, nurseID uuid.UUID, statement string) (versionCounter, error) {
 	var counter versionCounter
-	if err := database.Raw(statement, nurseID).Scan(&counter).Error; err != nil {
+	if err := database.Raw(statement, nurseID).Find(&counter).Error; err != nil {
 		return counter, fmt.Errorf("read the version counter: %w", err)
 	}
 	return counter, nil

@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,8 +33,6 @@ type pushResult struct {
 	position      cursor
 	latestVersion int64
 	refusals      []api.Refusal
-	// changedEntities holds every entity that can have rows between position and latestVersion.
-	changedEntities []*entity
 	// pushedStates holds the resulting state of each record that the phone pushed.
 	pushedStates map[Key]recordState
 }
@@ -63,7 +60,7 @@ func (store *Store) Exchange(ctx context.Context, request ExchangeRequest) (Exch
 	if err != nil {
 		return ExchangeResponse{}, err
 	}
-	changes, err := pullChanges(database, request.NurseID, pushed.changedEntities, &position, pushed.latestVersion)
+	changes, err := pullChanges(database, request.NurseID, store.entities, &position, pushed.latestVersion)
 	if err != nil {
 		return ExchangeResponse{}, err
 	}
@@ -92,11 +89,11 @@ func (store *Store) skipPush(database *gorm.DB, request ExchangeRequest) (pushRe
 		return pushResult{}, err
 	}
 	position, err := request.readPosition(counter)
-	return pushResult{position: position, latestVersion: counter.Version, refusals: []api.Refusal{}, changedEntities: store.entities}, err
+	return pushResult{position: position, latestVersion: counter.Version, refusals: []api.Refusal{}}, err
 }
 
 func (store *Store) runPush(ctx context.Context, request ExchangeRequest) (pushResult, error) {
-	result := pushResult{changedEntities: store.entities, pushedStates: map[Key]recordState{}}
+	result := pushResult{pushedStates: map[Key]recordState{}}
 	tx, err := store.runTransaction(ctx, request.NurseID, request.DatabaseID, func(tx *Transaction) (err error) {
 		if result.position, err = request.readPosition(tx.counter); err != nil {
 			return err
@@ -108,17 +105,25 @@ func (store *Store) runPush(ctx context.Context, request ExchangeRequest) (pushR
 		return result, err
 	}
 	result.latestVersion = tx.version
-	if result.position.Version == tx.counter.Version {
-		result.changedEntities = slices.DeleteFunc(slices.Clone(store.entities), func(described *entity) bool {
-			return !tx.writtenEntities[described.name]
-		})
-	}
 	for _, mutation := range request.Mutations {
 		if key := getMutationKey(mutation); store.entitiesByName[key.Entity] != nil {
 			result.pushedStates[key] = tx.states[key]
 		}
 	}
+	if result.position.Version == tx.counter.Version && tx.hasWrittenOnly(result.pushedStates) {
+		// pushedStates holds every change after the cursor, so the pull needs no query.
+		result.position.Version = tx.version
+	}
 	return result, nil
+}
+
+func (tx *Transaction) hasWrittenOnly(states map[Key]recordState) bool {
+	for key := range tx.writtenKeys {
+		if _, isListed := states[key]; !isListed {
+			return false
+		}
+	}
+	return true
 }
 
 // setRecords lists each record once, in its latest state. Pushed records are listed even when

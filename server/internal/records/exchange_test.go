@@ -103,11 +103,24 @@ func TestFirstSyncStartsWithTheWorkingSet(t *testing.T) {
 func TestPageOfLargeRecordsStopsAtItsByteLimit(t *testing.T) {
 	_, phone := startPhone(t)
 	largeVisit := records.Fields{"patientId": createPatient(t, phone).ID, "note": strings.Repeat("€", 2000)}
+	otherPhone := testphone.New(phone.Client)
+	otherPhone.Synchronize(t)
 
-	response := phone.Exchange(t, buildCreations(t, 400, api.EntityNameVisit, largeVisit)...)
+	phone.Synchronize(t, buildCreations(t, 400, api.EntityNameVisit, largeVisit)...)
 
-	assert.True(t, response.HasMore)
-	assert.False(t, phone.Exchange(t).HasMore)
+	assert.True(t, otherPhone.Exchange(t).HasMore)
+	assert.False(t, otherPhone.Exchange(t).HasMore)
+}
+
+func TestPushReturnsItsRecordsAsAnotherPhonePullsThem(t *testing.T) {
+	_, phone := startPhone(t)
+	parent := records.Fields{"patientId": createPatient(t, phone).ID}
+	otherPhone := testphone.New(phone.Client)
+
+	phone.Synchronize(t, slices.Concat(buildCreations(t, 1, api.EntityNameVisit, parent), buildCreations(t, 1, api.EntityNameInvoice, parent))...)
+	otherPhone.Synchronize(t)
+
+	assert.Equal(t, otherPhone.Records, phone.Records)
 }
 
 func TestBatchAboveTheCountLimitIsRefused(t *testing.T) {

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"maps"
 	"reflect"
+	"slices"
 
 	"github.com/google/uuid"
 )
@@ -71,7 +72,29 @@ func Decode[Record any](fields Fields) (Record, error) {
 
 // Encode converts a generated API type, or a map of any JSON values, to Fields.
 func Encode(record any) (Fields, error) {
-	return convertThroughJSON[Fields](record)
+	fields, isFields := record.(Fields)
+	if !isFields {
+		return convertThroughJSON[Fields](record)
+	}
+	// Most values come from a request or a row, and need no conversion.
+	typedFields := maps.Clone(fields)
+	maps.DeleteFunc(typedFields, func(_ string, value any) bool { return !hasTypedValue(value) })
+	encodedFields, err := convertThroughJSON[Fields](typedFields)
+	return fields.With(encodedFields), err
+}
+
+// hasTypedValue is false when value holds only the types that encoding/json decodes to.
+func hasTypedValue(value any) bool {
+	switch value := value.(type) {
+	case nil, bool, float64, string:
+		return false
+	case []any:
+		return value == nil || slices.ContainsFunc(value, hasTypedValue)
+	case map[string]any:
+		return value == nil || slices.ContainsFunc(slices.Collect(maps.Values(value)), hasTypedValue)
+	default:
+		return true
+	}
 }
 
 func convertThroughJSON[Target any](source any) (Target, error) {

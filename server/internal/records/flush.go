@@ -22,7 +22,7 @@ func (tx *Transaction) bufferWrite(key Key, state recordState) {
 	tx.version++
 	write.version = tx.version
 	tx.bufferedWrites[key] = write
-	tx.writtenEntities[key.Entity] = true
+	tx.writtenKeys[key] = true
 	tx.states[key] = state
 }
 
@@ -61,9 +61,6 @@ func (tx *Transaction) flush() error {
 }
 
 func (tx *Transaction) addEntityWrites(compound *compoundStatement, described *entity) error {
-	if !tx.writtenEntities[described.name] {
-		return nil
-	}
 	var upsertedRows, tombstoneRows []map[string]any
 	var deletedIDs, recreatedIDs []uuid.UUID
 	for key, write := range tx.bufferedWrites {

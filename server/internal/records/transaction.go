@@ -37,20 +37,20 @@ type Transaction struct {
 	states           map[Key]recordState
 	bufferedWrites   map[Key]bufferedWrite
 	bufferedOutcomes []mutationOutcome
-	writtenEntities  map[api.EntityName]bool
+	writtenKeys      map[Key]bool
 	commitCallbacks  []func(context.Context)
 }
 
 func newTransaction(store *Store, database *gorm.DB, nurseID uuid.UUID, counter versionCounter) *Transaction {
 	return &Transaction{
-		NurseID:         nurseID,
-		store:           store,
-		database:        database,
-		counter:         counter,
-		version:         counter.Version,
-		states:          map[Key]recordState{},
-		bufferedWrites:  map[Key]bufferedWrite{},
-		writtenEntities: map[api.EntityName]bool{},
+		NurseID:        nurseID,
+		store:          store,
+		database:       database,
+		counter:        counter,
+		version:        counter.Version,
+		states:         map[Key]recordState{},
+		bufferedWrites: map[Key]bufferedWrite{},
+		writtenKeys:    map[Key]bool{},
 	}
 }
 
