@@ -4,7 +4,6 @@ package ads
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -12,7 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"chevet.fr/server/api"
-	"chevet.fr/server/internal/apierror"
+	"chevet.fr/server/internal/database"
 )
 
 type ad struct {
@@ -52,13 +51,9 @@ func (handler *Handler) ListAds(ctx context.Context, _ api.ListAdsRequestObject)
 
 // GetAdImage returns a banner's image.
 func (handler *Handler) GetAdImage(ctx context.Context, request api.GetAdImageRequestObject) (api.GetAdImageResponseObject, error) {
-	var row ad
-	err := handler.database.WithContext(ctx).Where("id = ?", request.AdID).Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, newNotFoundError(request.AdID)
-	}
+	row, err := database.GetRow[ad](handler.database.WithContext(ctx).Where("id = ?", request.AdID), "ad", request.AdID)
 	if err != nil {
-		return nil, fmt.Errorf("read ad %s: %w", request.AdID, err)
+		return nil, err
 	}
 	return api.GetAdImage200ImageResponse{
 		Body:          bytes.NewReader(row.Image),
@@ -78,8 +73,4 @@ func describeAd(row ad) api.Ad {
 		ImageWidth:  row.ImageWidth,
 		ImageHeight: row.ImageHeight,
 	}
-}
-
-func newNotFoundError(adID uuid.UUID) error {
-	return apierror.NotFound(fmt.Sprintf("ad %s does not exist", adID))
 }

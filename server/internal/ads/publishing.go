@@ -54,7 +54,7 @@ func (handler *Handler) WithdrawAd(ctx context.Context, request api.WithdrawAdRe
 		return nil, fmt.Errorf("delete ad %s: %w", request.AdID, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return nil, newNotFoundError(request.AdID)
+		return nil, apierror.NotFound(fmt.Sprintf("ad %s does not exist", request.AdID))
 	}
 	return api.WithdrawAd204Response{}, nil
 }

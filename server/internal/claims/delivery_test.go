@@ -18,7 +18,7 @@ import (
 )
 
 func (f fixture) waitForStatus(invoice records.Fields, status string) {
-	waitUntil(f.t, func() bool { return f.reloadInvoice(invoice)["status"] == status })
+	testserver.WaitUntil(f.t, "the invoice is "+status, func() bool { return f.reloadInvoice(invoice)["status"] == status })
 }
 
 func TestARepeatedSendReturnsTheStoredReply(t *testing.T) {
@@ -79,7 +79,7 @@ func TestScenario25AClaimWhoseTaskIsArchivedIsDeliveredOnce(t *testing.T) {
 	inspector, queueName := asynq.NewInspectorFromRedisClient(f.server.App.Redis), f.server.App.Config.RedisNamespace
 	require.NoError(t, inspector.PauseQueue(queueName))
 	invoice := f.queueInvoice(nil)
-	waitUntil(t, func() bool {
+	testserver.WaitUntil(t, "a task is archived", func() bool {
 		// The call fails until the first task creates the queue.
 		archivedCount, err := inspector.ArchiveAllPendingTasks(queueName)
 		return err == nil && archivedCount > 0

@@ -5,9 +5,12 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
 
 	"chevet.fr/server/api"
+	"chevet.fr/server/internal/pointers"
+	"chevet.fr/server/internal/records"
 )
 
 // eventLog is an invoice's history. What is computed from it depends neither on
@@ -42,7 +45,7 @@ func (log *eventLog) removeEvent(eventID string) {
 func (log *eventLog) sumAmounts(eventType api.InvoiceEventType) (totalCents int) {
 	for _, event := range *log {
 		if event.Type == eventType {
-			totalCents += getValue(event.AmountCents)
+			totalCents += pointers.GetValue(event.AmountCents)
 		}
 	}
 	return totalCents
@@ -51,17 +54,29 @@ func (log *eventLog) sumAmounts(eventType api.InvoiceEventType) (totalCents int)
 func (log *eventLog) findLatestPaymentDate() *types.Date {
 	var latest *types.Date
 	for _, event := range *log {
-		if event.PaidOn != nil && getValue(event.AmountCents) >= 0 && (latest == nil || event.PaidOn.After(latest.Time)) {
+		if event.PaidOn != nil && pointers.GetValue(event.AmountCents) >= 0 && (latest == nil || event.PaidOn.After(latest.Time)) {
 			latest = event.PaidOn
 		}
 	}
 	return latest
 }
 
-// getValue returns the zero value for a nil pointer.
-func getValue[Value any](pointer *Value) (value Value) {
-	if pointer != nil {
-		value = *pointer
+// appendInvoiceEvents adds events to an invoice's log and recomputes its status. A repeat writes nothing.
+func appendInvoiceEvents(tx *records.Transaction, invoiceID uuid.UUID, events ...api.InvoiceEvent) error {
+	fields, isFound, err := tx.Find(api.EntityNameInvoice, invoiceID)
+	if err != nil {
+		return err
 	}
-	return value
+	if !isFound {
+		return fmt.Errorf("numbered invoice %s does not exist", invoiceID)
+	}
+	claim, err := decodeStatusFields(fields)
+	if err != nil {
+		return err
+	}
+	eventCount := len(claim.Events)
+	if claim.Events.addEvents(events...); len(claim.Events) == eventCount {
+		return nil
+	}
+	return tx.Update(api.EntityNameInvoice, invoiceID, claim.computeServerFields())
 }

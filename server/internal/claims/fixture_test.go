@@ -5,7 +5,6 @@ import (
 	"maps"
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -38,15 +37,6 @@ func (f fixture) addNurse() fixture {
 	patient := records.Fields{"id": patientID, "isPalliative": false, "address": "", "createdAt": "2027-01-08T08:00:00.000Z"}
 	require.Empty(f.t, f.pushRecord("patient", billedPatient.With(patient)))
 	return f
-}
-
-func waitUntil(t *testing.T, isMet func() bool) {
-	t.Helper()
-	deadline := time.Now().Add(time.Minute)
-	for !isMet() {
-		require.True(t, time.Now().Before(deadline), "the condition was not met within a minute")
-		time.Sleep(20 * time.Millisecond)
-	}
 }
 
 const patientID = "5b0e4f0c-7a43-4d0b-9c57-0d6f1f6b2a11"

@@ -9,6 +9,7 @@ import (
 
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/gateway"
+	"chevet.fr/server/internal/pointers"
 	"chevet.fr/server/internal/records"
 )
 
@@ -45,7 +46,7 @@ func formatQuotedNumbers(events []gateway.Event) string {
 	var numbers []string
 	for _, event := range events {
 		numbers = append(numbers, strconv.Itoa(event.Number))
-		for _, item := range getValue(event.Remittance).Items {
+		for _, item := range pointers.GetValue(event.Remittance).Items {
 			numbers = append(numbers, strconv.Itoa(item.Number))
 		}
 	}
@@ -125,24 +126,4 @@ func (matcher eventMatcher) logEvent(number int, event api.InvoiceEvent) error {
 		return storeUnmatchedEvent(matcher.tx, number, event)
 	}
 	return appendInvoiceEvents(matcher.tx, *invoiceID, event)
-}
-
-// appendInvoiceEvents adds events to an invoice's log and recomputes its status. A repeat writes nothing.
-func appendInvoiceEvents(tx *records.Transaction, invoiceID uuid.UUID, events ...api.InvoiceEvent) error {
-	fields, isFound, err := tx.Find(api.EntityNameInvoice, invoiceID)
-	if err != nil {
-		return err
-	}
-	if !isFound {
-		return fmt.Errorf("numbered invoice %s does not exist", invoiceID)
-	}
-	claim, err := decodeStatusFields(fields)
-	if err != nil {
-		return err
-	}
-	eventCount := len(claim.Events)
-	if claim.Events.addEvents(events...); len(claim.Events) == eventCount {
-		return nil
-	}
-	return tx.Update(api.EntityNameInvoice, invoiceID, claim.computeServerFields())
 }

@@ -91,7 +91,7 @@ func TestAPaymentReplayedBeforeItsInvoiceIsOfferedIsMatchedOnce(t *testing.T) {
 	f.gateway.emitEvents(t, f.buildRemittance(600, map[int]int{1: 600}))
 	invoice = f.reloadInvoice(invoice)
 	cursor := f.restoreEmptyBackup()
-	waitUntil(t, func() bool { return len(f.listPayments()) == 1 })
+	testserver.WaitUntil(t, "the payment is replayed", func() bool { return len(f.listPayments()) == 1 })
 
 	require.Empty(t, f.offerInvoice(cursor, invoice))
 

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"chevet.fr/server/api"
+	"chevet.fr/server/internal/pointers"
 	"chevet.fr/server/internal/records"
 )
 
@@ -23,11 +24,11 @@ var shareProgress = []api.InvoiceStatus{
 }
 
 func (claim *invoice) computeShareState(payer api.Payer) shareState {
-	payerEvents := slices.DeleteFunc(slices.Clone(claim.Events), func(event api.InvoiceEvent) bool { return getValue(event.Payer) != payer })
+	payerEvents := slices.DeleteFunc(slices.Clone(claim.Events), func(event api.InvoiceEvent) bool { return pointers.GetValue(event.Payer) != payer })
 	state := shareState{status: api.InvoiceStatusQueued}
 	for _, event := range payerEvents {
 		if event.Type == api.InvoiceEventTypeQueued && event.Revision > state.revision {
-			state.revision, state.billedCents = event.Revision, getValue(event.AmountCents)
+			state.revision, state.billedCents = event.Revision, pointers.GetValue(event.AmountCents)
 		}
 	}
 	for _, event := range payerEvents {
@@ -98,7 +99,7 @@ func (claim *invoice) computeServerFields() records.Fields {
 		shareStatuses = append(shareStatuses, share.status)
 		if share.status == api.InvoiceStatusRejected {
 			rejections = append(rejections, api.InvoiceRejection{
-				Payer: payer, Revision: share.revision, RejectCode: getValue(share.statusEvent.RejectCode), RejectText: share.statusEvent.RejectText,
+				Payer: payer, Revision: share.revision, RejectCode: pointers.GetValue(share.statusEvent.RejectCode), RejectText: share.statusEvent.RejectText,
 			})
 		}
 	}

@@ -3,15 +3,13 @@ package content
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"chevet.fr/server/api"
-	"chevet.fr/server/internal/apierror"
+	"chevet.fr/server/internal/database"
 	"chevet.fr/server/internal/paging"
 	"chevet.fr/server/internal/ratelimit"
 )
@@ -59,15 +57,7 @@ func (handler *Handler) selectPublishedItems(ctx context.Context) *gorm.DB {
 }
 
 func (handler *Handler) getPublishedItem(ctx context.Context, contentID uuid.UUID) (api.ContentItem, error) {
-	var item api.ContentItem
-	err := handler.selectPublishedItems(ctx).Where("id = ?", contentID).Take(&item).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return item, apierror.NotFound(fmt.Sprintf("content %s is not published", contentID))
-	}
-	if err != nil {
-		return item, fmt.Errorf("read content %s: %w", contentID, err)
-	}
-	return item, nil
+	return database.GetRow[api.ContentItem](handler.selectPublishedItems(ctx).Where("id = ?", contentID), "published content", contentID)
 }
 
 func readContentPage(query *gorm.DB, kind *api.ContentKind, before *api.SortKey) (api.ContentPage, error) {

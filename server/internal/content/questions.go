@@ -2,7 +2,6 @@ package content
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -13,6 +12,7 @@ import (
 
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/apierror"
+	"chevet.fr/server/internal/database"
 	"chevet.fr/server/internal/identity"
 	"chevet.fr/server/internal/paging"
 	"chevet.fr/server/internal/ratelimit"
@@ -83,13 +83,5 @@ func (handler *Handler) selectQuestions(ctx context.Context) *gorm.DB {
 }
 
 func (handler *Handler) getQuestion(ctx context.Context, questionID uuid.UUID) (api.Question, error) {
-	var question api.Question
-	err := handler.selectQuestions(ctx).Where("question.id = ?", questionID).Take(&question).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return question, apierror.NotFound(fmt.Sprintf("question %s does not exist", questionID))
-	}
-	if err != nil {
-		return question, fmt.Errorf("read question %s: %w", questionID, err)
-	}
-	return question, nil
+	return database.GetRow[api.Question](handler.selectQuestions(ctx).Where("question.id = ?", questionID), "question", questionID)
 }

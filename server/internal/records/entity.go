@@ -98,7 +98,7 @@ func (entity *entity) readPhoneFields(sent Fields) (Fields, error) {
 			return nil, Refuse("invalid_field", name, fmt.Sprintf("%s.%s: %.200q", entity.name, name, failure.Message))
 		}
 		if !isStorableTime(schema.Format, sent.String(name)) {
-			return nil, Refuse("invalid_field", name, fmt.Sprintf("%s.%s: expected a year above 0 and a time in UTC", entity.name, name))
+			return nil, Refuse("invalid_field", name, fmt.Sprintf("%s.%s: expected a time in UTC", entity.name, name))
 		}
 		fields[name] = sent[name]
 	}
@@ -107,11 +107,7 @@ func (entity *entity) readPhoneFields(sent Fields) (Fields, error) {
 
 // isStorableTime is false for the times that RFC 3339 allows and that would abort a PostgreSQL transaction.
 func isStorableTime(format, text string) bool {
-	if text == "" || !strings.Contains(format, "date") {
-		return true
-	}
-	isUTC := strings.HasSuffix(text, "Z") && len(text) <= len(time.RFC3339Nano)
-	return !strings.HasPrefix(text, "0000") && (isUTC || format != "date-time")
+	return format != "date-time" || text == "" || (strings.HasSuffix(text, "Z") && len(text) <= len(time.RFC3339Nano))
 }
 
 func (entity *entity) checkComplete(record Fields) error {

@@ -3,15 +3,13 @@ package support
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"chevet.fr/server/api"
-	"chevet.fr/server/internal/apierror"
+	"chevet.fr/server/internal/database"
 	"chevet.fr/server/internal/identity"
 	"chevet.fr/server/internal/ratelimit"
 	"chevet.fr/server/internal/records"
@@ -60,20 +58,12 @@ func NewHandler(dependencies Dependencies) (*Handler, error) {
 }
 
 // getTicket answers 404 unless the caller is an agent or the nurse who opened the ticket.
-func getTicket(ctx context.Context, database *gorm.DB, ticketID uuid.UUID) (supportTicket, error) {
-	query := database.WithContext(ctx).Where("id = ?", ticketID)
+func getTicket(ctx context.Context, connection *gorm.DB, ticketID uuid.UUID) (supportTicket, error) {
+	query := connection.WithContext(ctx).Where("id = ?", ticketID)
 	if identity.GetPrincipal(ctx).Role != identity.RoleAgent {
 		query = query.Where("nurse_id = ?", identity.GetNurseID(ctx))
 	}
-	var ticket supportTicket
-	err := query.Take(&ticket).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return ticket, apierror.NotFound(fmt.Sprintf("ticket %s does not exist", ticketID))
-	}
-	if err != nil {
-		return ticket, fmt.Errorf("read ticket %s: %w", ticketID, err)
-	}
-	return ticket, nil
+	return database.GetRow[supportTicket](query, "ticket", ticketID)
 }
 
 // writeAndSignal runs write under the nurse's lock, then tells her phones to download her tickets.

@@ -12,6 +12,7 @@ import (
 	"chevet.fr/server/api"
 	"chevet.fr/server/internal/audit"
 	"chevet.fr/server/internal/identity"
+	"chevet.fr/server/internal/pointers"
 	"chevet.fr/server/internal/records"
 )
 
@@ -45,11 +46,11 @@ func (handler *Handler) SyncRecords(ctx context.Context, request api.SyncRecords
 	}
 	response, err := handler.store.Exchange(ctx, records.ExchangeRequest{
 		NurseID:    identity.GetNurseID(ctx),
-		DatabaseID: getValueOrZero(body.DatabaseID),
-		Cursor:     getValueOrZero(body.Cursor),
+		DatabaseID: pointers.GetValue(body.DatabaseID),
+		Cursor:     pointers.GetValue(body.Cursor),
 		Mutations:  body.Mutations,
 		Today:      today,
-		IsFullPull: getValueOrZero(body.IsFullPull),
+		IsFullPull: pointers.GetValue(body.IsFullPull),
 	})
 	return syncResponse(response), err
 }
@@ -61,11 +62,4 @@ func (handler *Handler) OfferRecords(ctx context.Context, request api.OfferRecor
 	}
 	refusals, err := handler.store.ApplyOffers(ctx, identity.GetNurseID(ctx), request.Body.Cursor, request.Body.Offers)
 	return api.OfferRecords200JSONResponse{Refusals: refusals}, err
-}
-
-func getValueOrZero[Value any](pointer *Value) (value Value) {
-	if pointer != nil {
-		value = *pointer
-	}
-	return value
 }
