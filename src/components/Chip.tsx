@@ -54,7 +54,7 @@ export function Chip({
         <Typography variant="label" color={color}>
           {label}
         </Typography>
-        {count !== undefined && (
+        {Boolean(count) && (
           <Typography variant="badge" color={color}>
             {count}
           </Typography>

@@ -18,7 +18,7 @@ export function MenuSection({
 }: MenuSectionProps): ReactElement {
   return (
     <Section title={title}>
-      <Card gap="small" style={styles.card}>
+      <Card style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
@@ -31,5 +31,5 @@ export function MenuSection({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.small },
+  card: { paddingVertical: spacing.medium },
 });

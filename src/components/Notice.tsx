@@ -66,7 +66,7 @@ export function Notice({
         >
           {message}
         </Typography>
-        <Row wrap gap="large" style={styles.actions}>
+        <Row wrap gap="none" style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} onPress={onPress} style={styles.action}>
               <Typography
@@ -87,7 +87,7 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { padding: spacing.medium, borderRadius: radii.field },
   withAction: { paddingBottom: 0 },
-  actions: { rowGap: 0 },
+  actions: { columnGap: spacing.gutter },
   action: { maxWidth: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { capitalizeFirstLetter } from '../utils/capitalizeFirstLetter';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Typography } from './Typography';
@@ -27,7 +28,7 @@ export function PeriodStepper({
         onPress={() => onStep(-1)}
       />
       <Typography variant="cardTitle" align="center" aria-live="polite">
-        {title.charAt(0).toUpperCase() + title.slice(1)}
+        {capitalizeFirstLetter(title)}
       </Typography>
       <IconButton
         glyph={ChevronRight}

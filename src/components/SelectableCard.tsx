@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing, toPoints } from '../theme/metrics';
+import { StyleSheet } from 'react-native';
+import { radii, spacing } from '../theme/metrics';
 import { createStylesHook } from '../theme/useColors';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { SelectionIndicator } from './SelectionIndicator';
 import { Touchable } from './Touchable';
 
 interface SelectableCardProps {
@@ -27,17 +26,6 @@ export function SelectableCard({
   onPress,
 }: SelectableCardProps): ReactElement {
   const styles = useStyles();
-  const indicator = (
-    <View
-      style={[
-        styles.indicator,
-        styles[role],
-        isSelected && styles.selectedIndicator,
-      ]}
-    >
-      {isSelected && <Icon glyph={Check} color="onPrimary" size={17} />}
-    </View>
-  );
   return (
     <Touchable
       role={role}
@@ -50,7 +38,7 @@ export function SelectableCard({
         title={title}
         subtitle={subtitle}
         leading={leading}
-        trailing={indicator}
+        trailing={<SelectionIndicator kind={role} isSelected={isSelected} />}
       />
     </Touchable>
   );
@@ -67,19 +55,5 @@ const useStyles = createStylesHook(colors =>
       backgroundColor: colors.card,
     },
     selectedCard: { borderColor: colors.primary },
-    indicator: {
-      width: toPoints(26),
-      height: toPoints(26),
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 1.5,
-      borderColor: colors.secondaryText,
-    },
-    checkbox: { borderRadius: 7 },
-    radio: { borderRadius: radii.round },
-    selectedIndicator: {
-      borderColor: colors.primary,
-      backgroundColor: colors.primary,
-    },
   }),
 );

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig } from 'react-native-toast-message';
 import type { Tone } from '../theme/colors';
 import { radii, shadows, sizes, spacing } from '../theme/metrics';
+import { hideToast } from '../utils/toasts';
 import { Notice } from './Notice';
 
 function renderToast(
@@ -13,9 +14,15 @@ function renderToast(
   isVisible: boolean,
 ): ReactElement {
   return (
-    <View aria-hidden={!isVisible} style={styles.toast}>
+    // It covers the back button, so a tap dismisses it.
+    <Pressable
+      accessible={false}
+      aria-hidden={!isVisible}
+      onPress={hideToast}
+      style={styles.toast}
+    >
       {message !== undefined && <Notice tone={tone} message={message} />}
-    </View>
+    </Pressable>
   );
 }
 

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { describeIssue } from '../localization/describeIssue';
 import { reportInvalidSubmit } from '../utils/invalidSubmits';
-import { showErrorToast } from '../utils/toasts';
+import { hideToast, showErrorToast } from '../utils/toasts';
 import { useTask } from './useTask';
 import type { Task } from './useTask';
 
@@ -39,6 +39,8 @@ export function useValidatedForm<Input extends FieldValues, Output>({
     }),
   });
   const submit = useTask(async () => {
+    // The previous attempt's error must not outlast a successful one.
+    hideToast();
     let isInvalid = false;
     await form.handleSubmit(onSubmit, () => {
       isInvalid = true;

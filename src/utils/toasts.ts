@@ -22,6 +22,10 @@ export function showErrorToast(message: string): void {
   showToast({ type: 'error', text1: message, visibilityTime: 6000 });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** A toast shown just as a sheet closes would disappear with it. Shows it on the host below. */
 export function repeatInterruptedToast(): void {
   if (

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
 import { setUpBackend } from '../harness/backend';
 import { fillField, tapButton } from '../harness/gestures';
@@ -32,6 +32,14 @@ test('an invalid submit is announced to screen readers', async () => {
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1),
   );
+});
+
+test('a tap dismisses the error toast', async () => {
+  await tapButton('Save');
+
+  fireEvent.press(await screen.findByText('Check the fields marked in red.'));
+
+  expect(screen.queryByText('Check the fields marked in red.')).toBeNull();
 });
 
 test('a sheet asks before discarding its input without opening a second modal', async () => {

@@ -47,6 +47,17 @@ test('adds an unplanned visit', async () => {
   expect(screen.getByText('16:30')).toBeOnTheScreen();
 });
 
+test('offers the patient form when the patient of an unplanned visit is not found', async () => {
+  const { app } = await planRound();
+  await showScreens(app);
+
+  await tapButton('Add a visit');
+  await fillField('Search patients', 'Dupont');
+  await tapButton('New patient');
+
+  expect(await screen.findByLabelText('Last name')).toBeOnTheScreen();
+});
+
 test('moves a visit to another day', async () => {
   const { app, visits } = await planRound({
     prescription: { durationDays: 1 },

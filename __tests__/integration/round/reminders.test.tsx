@@ -9,7 +9,12 @@ import { createReminder } from '../../../src/actions/reminders/createReminder';
 import { validateAsPlanned } from '../../../src/actions/visits/validateAsPlanned';
 import { listDueReminders } from '../../../src/database/repositories/reminders';
 import { toInstant } from '../../../src/domain/dates';
-import { openSentClaim, waitForStatus } from '../claims/claimFixtures';
+import {
+  openPractice,
+  openSentClaim,
+  queueClaim,
+  waitForStatus,
+} from '../claims/claimFixtures';
 import { openApp, showScreens } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import {
@@ -250,6 +255,28 @@ test('a rejected claim raises a reminder that opens it', async () => {
   await tapButton(/^Rejected claim to correct/);
 
   expect(await screen.findByText('Correct and resend')).toBeOnTheScreen();
+});
+
+test('rejected claims do not hide the nurse’s own reminder on Today', async () => {
+  const { app } = await openPractice(backend);
+  await app.runtime.runAction(createReminder, {
+    text: 'Appeler le laboratoire',
+    dueAt: '2020-01-01T08:00',
+  });
+  for (const date of ['2027-01-06', '2027-01-07', '2027-01-08']) {
+    const invoiceId = await queueClaim(app, date);
+    await waitForStatus(app, invoiceId, 'sent');
+    backend.gateway.rejectClaims({
+      invoiceIds: [invoiceId],
+      rejectCode: 'RIGHTS_NOT_OPEN',
+    });
+    await waitForStatus(app, invoiceId, 'rejected');
+  }
+
+  await showScreens(app);
+
+  expect(await screen.findByText('Appeler le laboratoire')).toBeOnTheScreen();
+  expect(screen.getAllByText('Rejected claim to correct')).toHaveLength(1);
 });
 
 test('a rejected claim’s reminder clears once it is corrected and resent', async () => {

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setRemittanceReconciled } from '../../actions/accounting/setRemittanceReconciled';
@@ -9,9 +7,9 @@ import { useEntryAction } from '../../hooks/useEntryAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootNavigation } from '../../navigation/types';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { memoByValue } from '../memoByValue';
+import { SelectionIndicator } from '../SelectionIndicator';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 import { AmountRow } from './AmountRow';
@@ -37,11 +35,7 @@ function RemittanceCardView({
           aria-checked={isReconciled}
           onPress={() => setReconciled(id, !isReconciled)}
         >
-          <Icon
-            glyph={isReconciled ? SquareCheckBig : Square}
-            color={isReconciled ? 'success' : 'secondaryText'}
-            size={28}
-          />
+          <SelectionIndicator kind="checkbox" isSelected={isReconciled} />
         </Touchable>
         <Column fill>
           <Touchable

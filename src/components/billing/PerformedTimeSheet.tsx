@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { editBilledVisits } from '../../actions/billing/editBilledVisits';
 import type { Visit } from '../../api/schema';
-import { getTimePart, joinDateAndTime } from '../../domain/dates';
-import { getCareDate, getCareTime } from '../../domain/scoring/performedTime';
+import { getCareTime } from '../../domain/scoring/performedTime';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { DateField } from '../form/DateField';
-import { TimeField } from '../form/TimeField';
 import { Typography } from '../Typography';
+import { DateTimeFields } from '../visits/DateTimeFields';
 
 interface PerformedTimeSheetProps {
   visit: Visit;
@@ -24,12 +22,9 @@ export function PerformedTimeSheet({
 }: PerformedTimeSheetProps): ReactElement {
   const { t } = useTranslation(['billing', 'common']);
   const { runAction } = useRuntime();
-  const [date, setDate] = useState(getCareDate(visit));
-  const [time, setTime] = useState(getTimePart(getCareTime(visit)));
+  const [performedAt, setPerformedAt] = useState(getCareTime(visit));
   const save = useTask(async () => {
-    await runAction(editBilledVisits, [visit.id], {
-      performedAt: joinDateAndTime(date, time),
-    });
+    await runAction(editBilledVisits, [visit.id], { performedAt });
     onClose();
   });
   return (
@@ -45,8 +40,7 @@ export function PerformedTimeSheet({
       }
     >
       <Typography color="secondaryText">{t('review.timeHint')}</Typography>
-      <DateField label={t('review.date')} value={date} onChange={setDate} />
-      <TimeField label={t('review.time')} value={time} onChange={setTime} />
+      <DateTimeFields value={performedAt} onChange={setPerformedAt} />
     </BottomSheet>
   );
 }

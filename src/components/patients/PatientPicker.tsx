@@ -1,3 +1,4 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
 import { formatFullName } from '../../utils/names';
 import { Avatar } from '../Avatar';
+import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
 import { QueryContent } from '../QueryContent';
 import { SearchField } from '../SearchField';
@@ -19,6 +21,8 @@ interface PatientPickerProps {
   selectedId?: string | null;
   excludedId?: string;
   onPick: (patient: Patient) => void;
+  /** Offered when no patient matches. */
+  onAdd?: () => void;
 }
 
 /** A search field above the first matching patients. Goes in a scrolling screen or a sheet. */
@@ -26,6 +30,7 @@ export function PatientPicker({
   selectedId,
   excludedId,
   onPick,
+  onAdd,
 }: PatientPickerProps): ReactElement {
   const { t } = useTranslation('patients');
   const { formatDate } = useFormatters();
@@ -34,6 +39,15 @@ export function PatientPicker({
 
   function renderPatients(matches: Patient[]): ReactElement {
     const patients = matches.filter(patient => patient.id !== excludedId);
+    if (patients.length === 0) {
+      return (
+        <EmptyState
+          glyph={SearchX}
+          title={t('list.noMatchTitle')}
+          action={onAdd && { label: t('form.newTitle'), onPress: onAdd }}
+        />
+      );
+    }
     return (
       <Column gap="small">
         {patients.map(patient => (
@@ -47,11 +61,6 @@ export function PatientPicker({
             onPress={() => onPick(patient)}
           />
         ))}
-        {patients.length === 0 && (
-          <Typography variant="secondary" align="center">
-            {t('list.noMatchTitle')}
-          </Typography>
-        )}
         {matches.length === MAX_RESULT_COUNT && (
           <Typography variant="secondary" align="center">
             {t('list.searchForMore')}

@@ -9,6 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import type { RootNavigation } from '../../navigation/types';
+import { capitalizeFirstLetter } from '../../utils/capitalizeFirstLetter';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { IconCircle } from '../IconCircle';
@@ -30,7 +31,7 @@ export function PatientShortcuts({
           <ListRow
             title={t('detail.nextVisit')}
             subtitle={t('detail.dateAtTime', {
-              date: formatLongDate(nextVisit.plannedAt),
+              date: capitalizeFirstLetter(formatLongDate(nextVisit.plannedAt)),
               time: formatTime(nextVisit.plannedAt),
             })}
             leading={<IconCircle glyph={CalendarClock} tone="info" />}

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -101,6 +102,7 @@ export function TreatmentSheet({
       {onRemove && (
         <Button
           label={t('treatment.remove')}
+          glyph={Trash}
           variant="danger"
           isCompact
           onPress={onRemove}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ReminderKind } from '../../api/schema';
 import type { ReminderEntry } from '../../database/repositories/reminders';
 import type { RootNavigation } from '../../navigation/types';
 import { Card } from '../Card';
@@ -9,7 +10,20 @@ import { ReminderRow } from './ReminderRow';
 
 const MAX_ROW_COUNT = 3;
 
-/** The latest due reminders, for Today. One late visit stands for the others, whose cards are marked. */
+/** Today marks each late visit and counts the rejections, so one row stands for all of a kind. */
+const SUMMARIZED_KINDS: ReminderKind[] = ['late_visit', 'invoice_rejected'];
+
+function selectShownEntries(entries: ReminderEntry[]): ReminderEntry[] {
+  const summaryEntries = SUMMARIZED_KINDS.flatMap(
+    kind => entries.find(({ reminder }) => reminder.kind === kind) ?? [],
+  );
+  const otherEntries = entries.filter(
+    ({ reminder }) => !SUMMARIZED_KINDS.includes(reminder.kind),
+  );
+  return [...summaryEntries, ...otherEntries.reverse()].slice(0, MAX_ROW_COUNT);
+}
+
+/** The latest due reminders, for Today. */
 export function DueReminders({
   entries,
 }: {
@@ -17,12 +31,7 @@ export function DueReminders({
 }): ReactElement | null {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation<RootNavigation>();
-  const isLateVisit = ({ reminder }: ReminderEntry): boolean =>
-    reminder.kind === 'late_visit';
-  const shownEntries = [
-    ...entries.filter(isLateVisit).slice(0, 1),
-    ...entries.filter(entry => !isLateVisit(entry)).reverse(),
-  ].slice(0, MAX_ROW_COUNT);
+  const shownEntries = selectShownEntries(entries);
   const hiddenCount = entries.length - shownEntries.length;
   const seeMore = {
     label: t('more', { count: hiddenCount }),

@@ -8,6 +8,7 @@ import { getCareTime } from '../../domain/scoring/performedTime';
 import { isVisitOpen } from '../../domain/visits/visitState';
 import { useActCatalogue } from '../../hooks/useActCatalogue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { capitalizeFirstLetter } from '../../utils/capitalizeFirstLetter';
 import { BottomSheet } from '../BottomSheet';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
@@ -41,7 +42,7 @@ export function AppointmentCard({
       />
       <Divider />
       <ListRow
-        title={`${formatLongDate(time)} · ${formatTime(time)}`}
+        title={`${capitalizeFirstLetter(formatLongDate(time))} · ${formatTime(time)}`}
         subtitle={formatActSummary(visit, getActLabel)}
         leading={<IconCircle glyph={CalendarClock} />}
         onPress={isVisitOpen(visit) ? () => setOpenSheet('move') : undefined}

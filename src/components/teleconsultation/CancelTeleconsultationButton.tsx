@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,7 @@ export function CancelTeleconsultationButton({
     <>
       <Button
         label={t('cancel.action')}
+        glyph={Trash}
         variant="danger"
         isLoading={cancel.isRunning}
         onPress={() => setIsConfirming(true)}

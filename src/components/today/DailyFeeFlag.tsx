@@ -13,6 +13,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 import type { RootNavigation } from '../../navigation/types';
+import { capitalizeFirstLetter } from '../../utils/capitalizeFirstLetter';
 import { formatFullName } from '../../utils/names';
 import { IncomeFlag } from './IncomeFlag';
 
@@ -50,7 +51,7 @@ export function DailyFeeFlag({
       listTitle={t('unbilledDailyFees.title')}
       items={fees.map(fee => ({
         title: formatFullName(fee.patient),
-        subtitle: formatDateAs(fee.date, 'PPPP'),
+        subtitle: capitalizeFirstLetter(formatDateAs(fee.date, 'PPPP')),
         onPress: () => bill.run(fee),
       }))}
     />

@@ -10,6 +10,7 @@ import type { LocalDate } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNativeViews } from '../../hooks/useNativeViews';
 import { useToday } from '../../hooks/useNow';
+import { capitalizeFirstLetter } from '../../utils/capitalizeFirstLetter';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { ProgressBar } from '../ProgressBar';
@@ -20,8 +21,7 @@ function useDateTitle(date: LocalDate): string {
   const { formatLongDate } = useFormatters();
   const year = date.slice(0, 4);
   const yearSuffix = useToday().startsWith(year) ? '' : ` ${year}`;
-  const text = formatLongDate(date) + yearSuffix;
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeFirstLetter(formatLongDate(date) + yearSuffix);
 }
 
 interface DateSwitcherProps {

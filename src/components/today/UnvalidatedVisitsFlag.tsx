@@ -6,6 +6,7 @@ import type { LocalDate } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
+import { capitalizeFirstLetter } from '../../utils/capitalizeFirstLetter';
 import { IncomeFlag } from './IncomeFlag';
 
 /** Care that was never validated is never paid. Leads to each earlier day that has some. */
@@ -28,7 +29,7 @@ export function UnvalidatedVisitsFlag({
       label={t('unvalidated.flag', { count })}
       listTitle={t('unvalidated.title')}
       items={days.map(({ date, visitCount }) => ({
-        title: formatDateAs(date, 'PPPP'),
+        title: capitalizeFirstLetter(formatDateAs(date, 'PPPP')),
         subtitle: t('unvalidated.visits', { count: visitCount }),
         onPress: () => onSelectDate(date),
       }))}

@@ -5,6 +5,7 @@ import { FOLLOWING_DAY_COUNT } from '../../database/repositories/tours';
 import { groupBy } from '../../domain/groupBy';
 import type { TourProposal } from '../../domain/tour/proposeTour';
 import { useFormatters } from '../../hooks/useFormatters';
+import { capitalizeFirstLetter } from '../../utils/capitalizeFirstLetter';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { ToggleField } from '../form/ToggleField';
@@ -44,7 +45,7 @@ export function FollowingDaysCard({
         <Fragment key={date}>
           <Divider />
           <ListRow
-            title={formatters.formatLongDate(date)}
+            title={capitalizeFirstLetter(formatters.formatLongDate(date))}
             subtitle={describeSavings(dayProposals, t, formatters)}
           />
           <MissedWindowsNotice proposals={dayProposals} />

@@ -14,6 +14,21 @@ const HEIGHT = toPoints(96);
 /** Half a line of text, so that the axis labels are centred on the grid lines. */
 const INSET = toPoints(9);
 
+/** The axis ends on multiples of these, so that a small variation does not fill the chart. */
+const AXIS_STEPS: Record<VitalSign['type'], number> = {
+  bp_sys: 20,
+  bp_dia: 20,
+  pulse: 20,
+  temp: 1,
+  glucose: 0.5,
+  spo2: 10,
+};
+
+function listAxisBounds({ type, value }: VitalSign): number[] {
+  const step = AXIS_STEPS[type];
+  return [Math.floor(value / step) * step, Math.ceil(value / step) * step];
+}
+
 /** Maps offset, from 0 to span, onto a length. An empty span maps to the middle. */
 function scaleOffset(offset: number, span: number, length: number): number {
   return INSET + (span === 0 ? 0.5 : offset / span) * (length - 2 * INSET);
@@ -28,12 +43,12 @@ export function VitalChart({
   const colors = useColors();
   const { formatNumber, formatDate } = useFormatters();
   const [width, setWidth] = useState(0);
-  const values = series.flat().map(sign => sign.value);
+  const bounds = series.flat().flatMap(listAxisBounds);
   const times = series
     .flat()
     .map(sign => sign.measuredAt)
     .sort();
-  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const [min, max] = [Math.min(...bounds), Math.max(...bounds)];
   const [start = '', end = ''] = [times[0], times[times.length - 1]];
 
   const getX = (sign: VitalSign): number =>

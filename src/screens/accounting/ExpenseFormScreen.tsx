@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -106,6 +107,7 @@ function ExpenseForm({ expense }: { expense: Expense | null }): ReactElement {
       {original && (
         <Button
           label={t('expenses.delete')}
+          glyph={Trash}
           variant="danger"
           onPress={() => setIsConfirming(true)}
         />

@@ -121,6 +121,7 @@ export function TeleconsultationFormScreen({
     >
       <PatientPicker
         onPick={({ id }) => navigation.setParams({ patientId: id })}
+        onAdd={() => navigation.navigate('PatientForm')}
       />
     </Screen>
   );

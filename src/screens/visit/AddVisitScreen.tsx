@@ -35,6 +35,7 @@ export function AddVisitScreen({
         {() => (
           <PatientPicker
             onPick={({ id }) => navigation.setParams({ patientId: id })}
+            onAdd={() => navigation.navigate('PatientForm')}
           />
         )}
       </QueryContent>

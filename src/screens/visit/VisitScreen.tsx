@@ -18,6 +18,7 @@ import { getCareTime } from '../../domain/scoring/performedTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/types';
+import { capitalizeFirstLetter } from '../../utils/capitalizeFirstLetter';
 import { formatFullName } from '../../utils/names';
 
 export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
@@ -39,7 +40,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
       header={
         <ScreenHeader
           title={formatFullName(patient)}
-          subtitle={`${formatLongDate(time)} · ${formatTime(time)}`}
+          subtitle={`${capitalizeFirstLetter(formatLongDate(time))} · ${formatTime(time)}`}
           trailing={<VisitMenuButton entry={entry} />}
         />
       }
