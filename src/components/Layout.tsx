@@ -14,6 +14,8 @@ interface ColumnProps extends ViewProps {
 
 interface RowProps extends ColumnProps {
   wrap?: boolean;
+  /** Between wrapped lines. Defaults to gap. */
+  rowGap?: Spacing;
 }
 
 export function Column({
@@ -39,6 +41,7 @@ export function Column({
 export function Row({
   align = 'center',
   wrap,
+  rowGap,
   style,
   ...columnProps
 }: RowProps): ReactElement {
@@ -46,7 +49,12 @@ export function Row({
     <Column
       {...columnProps}
       align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        rowGap && { rowGap: spacing[rowGap] },
+        style,
+      ]}
     />
   );
 }

@@ -60,13 +60,13 @@ export function Notice({
           </Typography>
         )}
         <Typography
-          variant="label"
+          variant={title === undefined ? 'label' : 'body'}
           color={tone}
           role={tone === 'blocking' ? 'alert' : undefined}
         >
           {message}
         </Typography>
-        <Row wrap gap="none" style={styles.actions}>
+        <Row wrap gap="gutter" rowGap="none">
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} onPress={onPress} style={styles.action}>
               <Typography
@@ -87,7 +87,6 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { padding: spacing.medium, borderRadius: radii.field },
   withAction: { paddingBottom: 0 },
-  actions: { columnGap: spacing.gutter },
   action: { maxWidth: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { InvoiceReview } from '../../actions/billing/reviewInvoice';
 import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme/metrics';
 import { Badge } from '../Badge';
 import { Row } from '../Layout';
 import { Typography } from '../Typography';
@@ -18,7 +20,13 @@ export function BillTotal({
     ({ severity }) => severity === 'blocking',
   ).length;
   return (
-    <Row accessible role="summary" justify="space-between" gap="small">
+    <Row
+      accessible
+      role="summary"
+      justify="space-between"
+      gap="small"
+      style={styles.total}
+    >
       <Row gap="small" fill wrap>
         <Typography variant="cardTitle">{t('review.total')}</Typography>
         {blockingCount > 0 && (
@@ -40,3 +48,5 @@ export function BillTotal({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ total: { paddingBottom: spacing.tiny } });

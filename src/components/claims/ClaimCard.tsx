@@ -9,6 +9,7 @@ import { useClaimText } from '../../hooks/useClaimText';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootNavigation } from '../../navigation/types';
 import { formatFullName } from '../../utils/names';
+import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Column, Row } from '../Layout';
@@ -20,7 +21,7 @@ import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 interface ClaimCardProps {
   claim: Claim;
   calendar: PaymentCalendar;
-  /** Adds the claim's age, and the shares that are merely on their way. */
+  /** Shows the claim's age instead of its status, and adds the shares that are merely on their way. */
   isInUnpaidList?: boolean;
 }
 
@@ -34,6 +35,7 @@ function ClaimCardContent({
   const { formatMoney } = useFormatters();
   const { formatReference } = useClaimText();
   const isDraft = claim.status === 'draft';
+  const ageDays = Math.max(0, countDaysBetween(claim.careDate, calendar.today));
   const dueShares = listDueShares(claim, calendar).filter(
     share =>
       isInUnpaidList || claim.status === 'paid' || share.reason !== 'awaited',
@@ -47,30 +49,26 @@ function ClaimCardContent({
         })
       }
     >
-      <Row align="flex-start">
-        <Column gap="tiny" fill>
-          <Typography variant="cardTitle">
-            {formatFullName(claim.patient)}
-          </Typography>
-          <Typography variant="secondary">{formatReference(claim)}</Typography>
-          {isInUnpaidList && (
-            <Typography variant="secondary">
-              {t('unpaid.age', {
-                count: Math.max(
-                  0,
-                  countDaysBetween(claim.careDate, calendar.today),
-                ),
-              })}
+      <Column gap="tiny">
+        <Row align="flex-start">
+          <Column fill>
+            <Typography variant="cardTitle">
+              {formatFullName(claim.patient)}
             </Typography>
-          )}
-        </Column>
-        <Column gap="tiny" align="flex-end">
+          </Column>
           <Typography variant="cardTitle">
             {formatMoney(claim.totalCents)}
           </Typography>
-          <InvoiceStatusBadge status={claim.status} />
-        </Column>
-      </Row>
+        </Row>
+        <Row wrap gap="tiny" justify="space-between">
+          <Typography variant="secondary">{formatReference(claim)}</Typography>
+          {isInUnpaidList ? (
+            <Badge label={t('unpaid.age', { count: ageDays })} />
+          ) : (
+            <InvoiceStatusBadge status={claim.status} />
+          )}
+        </Row>
+      </Column>
       {dueShares.length > 0 && <Divider />}
       {dueShares.map(share => (
         <DueShareRow
