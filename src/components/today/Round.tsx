@@ -7,7 +7,6 @@ import type { RoundEntry } from '../../database/repositories/round';
 import { getDatePart } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
 import { isVisitLate, isVisitOpen } from '../../domain/visits/visitState';
-import { useActCatalogue } from '../../hooks/useActCatalogue';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../Button';
 import { AdBanner } from '../discover/AdBanner';
@@ -28,14 +27,19 @@ import { RoundList } from './RoundList';
 interface RoundProps {
   date: LocalDate;
   entries: RoundEntry[];
+  getActLabel: (actCode: string) => string;
   /** Shown under the next visit, so that its button does not move when a reminder falls due. */
   children: ReactNode;
 }
 
 /** One day's round. The next visit comes first; finished ones are hidden until the round is over. */
-export function Round({ date, entries, children }: RoundProps): ReactElement {
+export function Round({
+  date,
+  entries,
+  getActLabel,
+  children,
+}: RoundProps): ReactElement {
   const { t } = useTranslation('round');
-  const { getActLabel } = useActCatalogue();
   const now = useNow();
   const [showsFinished, setShowsFinished] = useState(false);
 

@@ -70,10 +70,12 @@ async function listEndingReminders(
 async function listRejectionReminders(reader: Reader): Promise<Reminder[]> {
   const rows = await reader
     .selectFrom('invoice')
-    .selectAll()
+    .select(['id', 'patientId', 'events', 'createdAt'])
     .where('status', '=', 'rejected')
     .execute();
-  return decodeRows('invoice', rows).map(createRejectionReminder);
+  return rows.map(row =>
+    createRejectionReminder({ ...row, events: JSON.parse(row.events) }),
+  );
 }
 
 /** A deletion merged from another phone can leave the patient's visits and prescriptions in place. */

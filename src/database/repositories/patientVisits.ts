@@ -84,6 +84,8 @@ export async function hasRecordedCare(
       builder(builder.fn.coalesce('performedAt', 'plannedAt'), '>=', fromDate),
     )
     .where(builder => builder.or([isPerformed, isBilled]))
+    // A current prescription is then found without reading years of earlier visits.
+    .orderBy('visit.plannedAt', 'desc')
     .limit(1)
     .executeTakeFirst();
   return visit !== undefined;

@@ -1,9 +1,6 @@
 import type { Reminder } from '../../api/schema';
-import {
-  addLocalDays,
-  countMinutesBetween,
-  getDatePart,
-} from '../../domain/dates';
+import { compareText } from '../../domain/compareText';
+import { addLocalDays, getDatePart } from '../../domain/dates';
 import type { LocalDate, LocalDateTime } from '../../domain/dates';
 import { isReminderDue } from '../../domain/reminders/automaticReminders';
 import { planAlerts } from '../../domain/reminders/planAlerts';
@@ -47,7 +44,7 @@ export async function listOpenReminders(
   return [
     ...decodeRows('reminder', storedRows),
     ...automatic.filter(({ id }) => !dismissedIds.has(id)),
-  ].sort((first, second) => countMinutesBetween(second.dueAt, first.dueAt));
+  ].sort((first, second) => compareText(first.dueAt, second.dueAt));
 }
 
 async function addPatientNames(

@@ -17,6 +17,7 @@ import type { RoundEntry } from '../../database/repositories/round';
 import type { Reader } from '../../database/schema';
 import { getDatePart } from '../../domain/dates';
 import type { LocalDate } from '../../domain/dates';
+import { useActCatalogue } from '../../hooks/useActCatalogue';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import type { TabScreenProps } from '../../navigation/types';
@@ -37,6 +38,8 @@ export function TodayScreen({
   const now = useNow();
   const today = getDatePart(now);
   const date = route.params?.date ?? today;
+  // Loaded beside the round, so that its cards do not first render without their acts.
+  const { getActLabel } = useActCatalogue();
   const round = useQuery(getDatedRound, date);
   const dueReminders = useQuery(listDueReminders, now).data ?? [];
   const visits = (round.data?.entries ?? []).map(entry => entry.visit);
@@ -68,7 +71,7 @@ export function TodayScreen({
           <QueryFallback query={round} />
         </View>
       ) : (
-        <Round {...round.data}>
+        <Round {...round.data} getActLabel={getActLabel}>
           {round.data.date === today && (
             <>
               <UnfinishedQuickBillFlag />
