@@ -240,6 +240,25 @@ describe('after the app is killed', () => {
     expect(await listStoredInputs(app)).toEqual([]);
   });
 
+  test('another patient is billed at the current time', async () => {
+    const { app } = await killOnPrescriptionStep();
+    await app.runtime.runAction(
+      createPatient,
+      buildPatient({ firstName: 'Yvette' }),
+    );
+    setFakeTime(app.device, '2027-01-08T15:00');
+    await showScreens(app);
+    await tapButton('Quick bill');
+    await screen.findByText('Step 3/3');
+    await tapButton('Back');
+    await screen.findByText('Step 2/3');
+    await tapButton('Back');
+
+    await tapControl('radio', /Yvette Marchand/);
+
+    expect(await screen.findByText(/^15:0\d/)).toBeOnTheScreen();
+  });
+
   test('a new patient’s form keeps what was typed', async () => {
     const { app } = await openNewPractice(backend);
     await showScreens(app);

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { saveQuickBill } from '../../actions/visits/saveQuickBill';
 import { deleteUnfinishedQuickBill } from '../../actions/visits/unfinishedQuickBills';
+import { toLocalDateTime } from '../../domain/dates';
 import { toNewPrescription } from '../../domain/prescriptions/prescriptionFormSchema';
 import type { PrescriptionFormValues } from '../../domain/prescriptions/prescriptionFormSchema';
 import { getDefaultTravel } from '../../domain/visits/careEntries';
@@ -44,8 +45,16 @@ export const QuickBillSteps = memo(function QuickBillStepsContent({
 
   function choosePatient(choice: QuickBillPatient): void {
     const travel = getDefaultTravel(care.details, choice.patient);
+    // The time of an interrupted bill is not that of another patient's care.
+    const isTimeStale =
+      !choice.isNewPatient &&
+      choice.patient.id !== initialInput.subject?.patient.id &&
+      care.details.performedAt === initialInput.care.details.performedAt;
+    const performedAt = isTimeStale
+      ? toLocalDateTime(clock.getNow())
+      : care.details.performedAt;
     setSubject(choice);
-    setCare({ ...care, details: { ...care.details, travel } });
+    setCare({ ...care, details: { ...care.details, travel, performedAt } });
   }
 
   async function saveBill(
@@ -100,7 +109,8 @@ export const QuickBillSteps = memo(function QuickBillStepsContent({
       )}
       {subject !== null && isOnPrescription && (
         <PrescriptionStep
-          patientId={subject.patient.id}
+          patient={subject.patient}
+          performedAt={care.details.performedAt}
           prescription={prescription}
           onBack={() => setIsOnPrescription(false)}
         />
