@@ -155,3 +155,16 @@ func TestOnlyExpiredOutcomesAreDeleted(t *testing.T) {
 	require.NoError(t, server.App.Database.Table("mutation_outcomes").Pluck("record_id", &actual).Error)
 	assert.Equal(t, []string{recentPatient.ID.String()}, actual)
 }
+
+func TestTransactionPlansAnIndexScanWhileATableIsSmall(t *testing.T) {
+	server, phone := startPhone(t)
+	createPatient(t, phone)
+	require.NoError(t, server.App.Database.Exec("ANALYZE patients").Error)
+
+	var planLines []string
+	require.NoError(t, server.App.Records.Write(t.Context(), phone.ID, func(tx *records.Transaction) error {
+		return tx.DB().Raw("EXPLAIN SELECT * FROM patients WHERE nurse_id = ?", phone.ID).Scan(&planLines).Error
+	}))
+
+	assert.Contains(t, planLines[0], "Index Scan")
+}
