@@ -8,11 +8,11 @@ import { createPatient } from '../../../src/actions/patients/createPatient';
 import { updatePrescription } from '../../../src/actions/prescriptions/updatePrescription';
 import { storeCapturedPhoto } from '../../../src/sync/photoFiles';
 import { getDatabaseId } from '../../../src/sync/syncCursor';
-import { createNetworkError } from '../../../dev/fakes/createFakeTransport';
 import { signOut } from '../../../src/runtime/signOut';
 import { openApp, showScreens } from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
 import { tapButton, tapTab } from '../harness/gestures';
+import { stallRequests } from '../harness/stallRequests';
 import { startUnresponsiveServer } from '../harness/startUnresponsiveServer';
 import { arrangePrescription } from '../patients/patientSteps';
 import {
@@ -22,17 +22,6 @@ import {
 } from './accountSteps';
 
 const backend = setUpBackend();
-
-/** Holds every request until the app aborts it. */
-function stallRequests(app) {
-  const stalledRequests = [];
-  app.services.transport.interceptRequests(async request => {
-    stalledRequests.push(request);
-    await once(request.signal, 'abort');
-    throw createNetworkError(request);
-  });
-  return stalledRequests;
-}
 
 test('scenario 21: a sign-out during a sync warns first, and the next nurse sees and sends nothing of it', async () => {
   const app = await openApp(await signUpNurse(backend.url));

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { buildPatient } from '../../../dev/factories/patients';
 import { waitUntil } from '../../../dev/stack/waitUntil';
@@ -194,6 +195,22 @@ test('an idle sync is one request', async () => {
   await synchronizeApps(phone);
 
   expect(urls).toEqual(['/sync']);
+});
+
+test('the return of the app starts a sync, even without a websocket', async () => {
+  const { nurse, phone } = await startPractice(backend);
+  const tablet = await openApp(nurse);
+  tablet.device.setState({ isInForeground: false });
+  tablet.services.transport.openSocket = () => ({ close() {} });
+  await synchronizeApps(tablet);
+  await addRecords(phone, 'patient', [buildPatient()]);
+  await synchronizeApps(phone);
+
+  tablet.device.setState({ isInForeground: true });
+
+  await waitFor(async () =>
+    expect(await listPhoneRecords(tablet, 'patient')).toHaveLength(2),
+  );
 });
 
 test('an edit reaches a phone on another server instance unprompted', async () => {

@@ -1,13 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { buildPatient } from '../../../dev/factories/patients';
 import { buildReminder, buildVisit } from '../../../dev/factories/visits';
+import { setFakeTime } from '../../../dev/fakes/createFakeClock';
+import { createNodePhone } from '../../../dev/node/createNodePhone';
 import { runSql } from '../../../dev/stack/postgres';
 import { waitUntil } from '../../../dev/stack/waitUntil';
 import { deleteReminder } from '../../../src/actions/reminders/deleteReminder';
 import { updateRecord } from '../../../src/database/writeRecords';
 import { clearSyncCursor } from '../../../src/sync/syncCursor';
-import { openApp, restartApp, showScreens } from '../harness/apps';
+import { signInFromWelcome } from '../accounts/accountSteps';
+import {
+  DEFAULT_TEST_TIME,
+  openApp,
+  restartApp,
+  showScreens,
+} from '../harness/apps';
 import { setUpBackend } from '../harness/backend';
+import { renderApp } from '../harness/renderApp';
+import { stallRequests } from '../harness/stallRequests';
 import {
   addRecords,
   setOnline,
@@ -242,4 +252,21 @@ test('scenario 11: shows Today when a visit arrives before its patient', async (
   tablet.services.transport.interceptRequests(null);
 
   expect(await screen.findByText('0 of 2 visits done')).toBeTruthy();
+});
+
+test('a new phone shows Today, with progress, before its history has arrived', async () => {
+  const { nurse, phone } = await startPractice(backend);
+  await addRecords(phone, 'reminder', buildOldReminders(THREE_PAGES));
+  await synchronizeApps(phone);
+  const newPhone = createNodePhone(backend.url);
+  setFakeTime(newPhone.device, DEFAULT_TEST_TIME);
+  let pageCount = 0;
+  stallRequests(newPhone, ({ url }) => url === '/sync' && ++pageCount > 2);
+  renderApp(newPhone);
+
+  await signInFromWelcome(nurse);
+
+  // After the working set, 1,000 of the history's 2,101 records have arrived.
+  expect(await screen.findByText('Downloading: 47%')).toBeTruthy();
+  expect(await screen.findByText('0 of 1 visit done')).toBeTruthy();
 });
