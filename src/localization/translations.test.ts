@@ -1,14 +1,29 @@
 import { en } from './en';
 import { fr } from './fr';
 
-function listKeys(node, prefix = '') {
+function listTranslations(node, prefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>
     typeof value === 'string'
-      ? [prefix + key]
-      : listKeys(value, `${prefix}${key}.`),
+      ? [{ key: prefix + key, text: value }]
+      : listTranslations(value, `${prefix}${key}.`),
   );
 }
 
-test('French and English have the same keys', () => {
-  expect(listKeys(fr).sort()).toEqual(listKeys(en).sort());
+function getPlaceholdersByKey(resources) {
+  return Object.fromEntries(
+    listTranslations(resources).map(({ key, text }) => [
+      key,
+      new Set(text.match(/\{\{\w+/g)),
+    ]),
+  );
+}
+
+test('French and English have the same keys and placeholders', () => {
+  expect(getPlaceholdersByKey(fr)).toEqual(getPlaceholdersByKey(en));
+});
+
+test('French punctuation has no breaking space beside it', () => {
+  expect(
+    listTranslations(fr).filter(({ text }) => / [:;?!%€»]|« /.test(text)),
+  ).toEqual([]);
 });

@@ -34,6 +34,16 @@ test('an invalid submit is announced to screen readers', async () => {
   );
 });
 
+test('leaving a field checks it only if something was typed', async () => {
+  await fillField('Prescriber ID', '691');
+
+  fireEvent(screen.getByLabelText('Duration in days'), 'blur');
+  fireEvent(screen.getByLabelText('Prescriber ID'), 'blur');
+
+  await screen.findByText('Enter 9 characters, or the 11 digits of the RPPS.');
+  expect(screen.queryByText('Fill in this field.')).toBeNull();
+});
+
 test('a tap dismisses the error toast', async () => {
   await tapButton('Save');
 

@@ -40,7 +40,8 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={field.ref}
       value={field.value}
       onChange={field.onChange}
-      onBlur={field.onBlur}
+      // A field that is merely passed over is checked on submit.
+      onBlur={fieldState.isDirty ? field.onBlur : undefined}
       error={fieldState.error?.message}
     />
   );

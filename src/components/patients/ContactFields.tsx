@@ -69,9 +69,9 @@ export function AccessFields({
         label={t('fields.usualTravel')}
         options={[
           { value: null, label: t('form.noTravel') },
-          { value: 'urban', label: t('common:zones.urban') },
           { value: 'plain', label: t('common:zones.plain') },
           { value: 'mountain', label: t('common:zones.mountain') },
+          { value: 'urban', label: t('common:zones.urban') },
         ]}
       />
       {(zone !== null || roundTripKm !== '') && (
