@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { buildPrescribedAct } from '../../../dev/factories/patients';
 import { setFakeTime } from '../../../dev/fakes/createFakeClock';
 import { queueInvoice } from '../../../src/actions/billing/queueInvoice';
@@ -71,6 +72,20 @@ test('returns to the next patient after Send', async () => {
     'Berthe Marchand',
     'Colette Marchand',
   ]);
+});
+
+test('scrolls back to the next visit when Bill review closes', async () => {
+  const { app } = await openRoundOfThree();
+  await showScreens(app);
+  fireEvent.press((await screen.findAllByText('Done as planned'))[0]);
+  await screen.findByText('Scoring');
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  await tapButton('Send');
+
+  await waitFor(() =>
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false }),
+  );
 });
 
 test('counts the usual travel in the earnings of a visit done as planned', async () => {

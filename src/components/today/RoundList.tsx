@@ -1,7 +1,7 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
-import { useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -49,9 +49,16 @@ export function RoundList({
 }: RoundListProps): ReactElement {
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollKey]);
+  // scrollKey usually changes behind Bill review, and a covered list may ignore the command.
+  const appliedKeyRef = useRef(scrollKey);
+  useFocusEffect(
+    useCallback(() => {
+      if (appliedKeyRef.current !== scrollKey) {
+        appliedKeyRef.current = scrollKey;
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      }
+    }, [scrollKey]),
+  );
   const items = [
     ...groupBy(entries, ({ visit }) => getRoundPeriod(visit)),
   ].flatMap(([period, periodEntries]) => [period, ...periodEntries]);
