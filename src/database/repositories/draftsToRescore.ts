@@ -14,11 +14,10 @@ export async function listDraftInvoices(
   const query = reader
     .selectFrom('invoice')
     .selectAll()
-    .where('status', '=', 'draft');
-  // The unary plus keeps SQLite on the index of drafts, not on that of a patient's whole history.
-  const patientId = sql<string>`+patientId`;
+    // A literal, which SQLite can match with the partial index.
+    .where('status', '=', sql.lit('draft'));
   const rows = await (
-    patientIds ? query.where(patientId, 'in', patientIds) : query
+    patientIds ? query.where('patientId', 'in', patientIds) : query
   ).execute();
   return decodeRows('invoice', rows);
 }

@@ -11,20 +11,20 @@ export interface UnsentCounts {
 }
 
 export async function countUnsentItems(reader: Reader): Promise<UnsentCounts> {
-  const { pendingCount, attentionCount } = await reader
+  // Two statements, so that each reads an index instead of every mutation.
+  const { pendingCount } = await reader
     .selectFrom('outbox')
-    .select(({ fn }) => [
-      fn
-        .count<number>('recordId')
-        .distinct()
-        .filterWhere('refusal', 'is', null)
-        .as('pendingCount'),
-      fn
-        .count<number>(attentionKey)
-        .distinct()
-        .filterWhere('refusal', 'is not', null)
-        .as('attentionCount'),
-    ])
+    .select(({ fn }) =>
+      fn.count<number>('recordId').distinct().as('pendingCount'),
+    )
+    .where('refusal', 'is', null)
+    .executeTakeFirstOrThrow();
+  const { attentionCount } = await reader
+    .selectFrom('outbox')
+    .select(({ fn }) =>
+      fn.count<number>(attentionKey).distinct().as('attentionCount'),
+    )
+    .where('refusal', 'is not', null)
     .executeTakeFirstOrThrow();
   const photoCount = await countUnsentPhotos(reader);
   const supportCount = await countUnsentSupportItems(reader);

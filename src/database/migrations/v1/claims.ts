@@ -36,6 +36,7 @@ export const claimsStatements: string[] = [
   ) strict`,
   'create index invoice_status on invoice (status, careDate, number, createdAt)',
   'create index invoice_patientId on invoice (patientId, careDate)',
+  `create index invoice_draft on invoice (status, patientId, revision) where status = 'draft'`,
   'create index invoice_careDate on invoice (careDate)',
   'create index invoice_number on invoice (number)',
   `create index invoice_paperSheet on invoice (careDate)

@@ -9,7 +9,7 @@ export const syncStatements: string[] = [
     previous text,
     refusal text
   ) strict`,
-  'create index outbox_record on outbox (recordId, entity)',
+  'create index outbox_record on outbox (recordId, entity, refusal)',
   'create index outbox_refused on outbox (sequence) where refusal is not null',
   `create table tombstone (
     entity text not null,

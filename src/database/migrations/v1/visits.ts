@@ -24,6 +24,7 @@ export const visitsStatements: string[] = [
   'create index visit_patientId on visit (patientId, plannedAt)',
   'create index visit_slotAt on visit (patientId, slotAt)',
   'create index visit_patientId_performedAt on visit (patientId, performedAt)',
+  'create index visit_invoiceId on visit (patientId, invoiceId)',
   'create index visit_status on visit (status, plannedAt)',
   `create table unfinishedQuickBill (
     id text primary key,
