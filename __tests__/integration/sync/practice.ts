@@ -85,3 +85,13 @@ export async function pushAndLoseReply(app: HeadlessApp) {
   });
   await expect(synchronizeApps(app)).rejects.toThrow('Network Error');
 }
+
+/** The cycle ends after a page has committed and before its cursor is written. */
+export async function interruptSync(app: HeadlessApp) {
+  const { services } = app;
+  const { setItem } = services.keyValueStorage;
+  services.keyValueStorage.setItem = () =>
+    Promise.reject(new Error('the app was killed'));
+  await expect(synchronizeApps(app)).rejects.toThrow('was killed');
+  services.keyValueStorage.setItem = setItem;
+}

@@ -71,6 +71,16 @@ export function createEmptyDraft(
   };
 }
 
+/**
+ * Drops the visits that another phone has put on another invoice. A numbered invoice keeps its
+ * visits, and so does a draft that would have none left, which sync deletes.
+ */
+function listOwnVisitIds(invoice: Invoice, visits: Visit[]): string[] {
+  return invoice.number === null && visits.length > 0
+    ? invoice.visitIds.filter(id => visits.some(visit => visit.id === id))
+    : invoice.visitIds;
+}
+
 /** Returns the draft as it follows from the current records. */
 export function rebuildDraft({
   invoice,
@@ -89,6 +99,7 @@ export function rebuildDraft({
   return {
     ...invoice,
     ...computeShares(lines, billsInsurer ? 'complementary' : 'patient'),
+    visitIds: listOwnVisitIds(invoice, visits),
     lines,
     // The card that was read attests one SSN only.
     mode: patient.ssn === invoice.patient.ssn ? invoice.mode : 'degraded',

@@ -7,6 +7,7 @@ import { UserFacingError } from '../../../../src/localization/Message';
 import { createRuntime } from '../../../../src/runtime/createRuntime';
 import { signIn } from '../../../../src/runtime/session';
 import { loadSyncCursor } from '../../../../src/sync/syncCursor';
+import { interruptSync } from '../practice';
 import { listPhoneRecords } from '../snapshots';
 import { FaultyNetwork } from './FaultyNetwork';
 import { PHONE_COUNT } from './generateSteps';
@@ -26,15 +27,6 @@ async function startSteppedApp(
   await signIn(runtime, nurse);
   services.transport.interceptRequests(null);
   return { device, services, runtime };
-}
-
-/** The cycle ends after a page has committed and before its cursor is written. */
-async function interruptSync({ services, runtime }: HeadlessApp) {
-  const { setItem } = services.keyValueStorage;
-  services.keyValueStorage.setItem = () =>
-    Promise.reject(new Error('the app was killed'));
-  await expect(runtime.sync.synchronize()).rejects.toThrow('was killed');
-  services.keyValueStorage.setItem = setItem;
 }
 
 /** The app may refuse an action, which then changes nothing. */
