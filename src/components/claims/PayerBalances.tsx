@@ -53,6 +53,7 @@ function BalanceBadge({
 export function PayerBalances({ claim }: { claim: Claim }): ReactElement {
   const { t } = useTranslation(['claims', 'common']);
   const { formatMoney } = useFormatters();
+  const isDraft = claim.status === 'draft';
   return (
     <Card>
       {computeBalances(claim).map((balance, index) => {
@@ -62,7 +63,7 @@ export function PayerBalances({ claim }: { claim: Claim }): ReactElement {
             {index > 0 && <Divider />}
             <Row justify="space-between" gap="small" wrap>
               <Typography variant="bodyStrong">{payerName}</Typography>
-              <BalanceBadge claim={claim} balance={balance} />
+              {!isDraft && <BalanceBadge claim={claim} balance={balance} />}
             </Row>
             <Row align="flex-start" gap="small">
               {AMOUNT_FIELDS.map(field => (
@@ -86,7 +87,7 @@ export function PayerBalances({ claim }: { claim: Claim }): ReactElement {
                 </Column>
               ))}
             </Row>
-            {claim.status !== 'draft' && (
+            {!isDraft && (
               <ShareActions invoiceId={claim.id} balance={balance} />
             )}
           </Fragment>

@@ -53,7 +53,10 @@ export function ShareActions({
   return (
     <>
       <Row wrap>
-        {isDue && renderButton('record', () => setOpenSheet('record'))}
+        {/* The screen's footer records the patient's payment. */}
+        {isDue &&
+          payer !== 'patient' &&
+          renderButton('record', () => setOpenSheet('record'))}
         {isDue && renderButton('writeOff', () => setOpenSheet('writeOff'))}
         {writtenOffCents > 0 && renderButton('reinstate', reinstatement.run)}
       </Row>

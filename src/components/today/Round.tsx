@@ -47,6 +47,9 @@ export function Round({
   const visits = entries.map(entry => entry.visit);
   const openEntries = entries.filter(({ visit }) => isVisitOpen(visit));
   const finishedCount = entries.length - openEntries.length;
+  const validatedCount = visits.filter(
+    ({ status }) => status === 'validated',
+  ).length;
   const isOver = openEntries.length === 0;
   const nextEntry = date === today ? openEntries[0] : undefined;
   const listedEntries = showsFinished || isOver ? entries : openEntries;
@@ -73,7 +76,7 @@ export function Round({
       {nextEntry && (
         <Section title={t('nextVisit')}>{renderEntry(nextEntry)}</Section>
       )}
-      {isOver && visits.some(({ status }) => status === 'validated') && (
+      {isOver && validatedCount > 0 && (
         <Notice tone="success" message={t('finished.all')} />
       )}
       <SyncNotices />
@@ -104,7 +107,7 @@ export function Round({
     <RoundList
       entries={listedEntries.filter(entry => entry !== nextEntry)}
       renderEntry={renderEntry}
-      scrollKey={nextEntry?.visit.id ?? date}
+      scrollKey={nextEntry ? `${nextEntry.visit.id}:${validatedCount}` : date}
       header={header}
       footer={
         <Column>

@@ -22,6 +22,8 @@ export function CardReaderScreen(): ReactElement {
     0,
   );
   const { pairReader, isPairing, failure } = useReaderPairing(countPairing);
+  const isPaired = query.data?.status === 'paired';
+  const pairLabel = t(isPaired ? 'pairing.pairAnother' : 'pairing.pair');
   return (
     <Screen
       header={<ScreenHeader title={t('title')} />}
@@ -29,7 +31,8 @@ export function CardReaderScreen(): ReactElement {
         <>
           {failure !== null && <CardReaderNotice failure={failure} />}
           <Button
-            label={t(isPairing ? 'pairing.searching' : 'pairing.pair')}
+            label={isPairing ? t('pairing.searching') : pairLabel}
+            variant={isPaired ? 'secondary' : 'primary'}
             glyph={Bluetooth}
             isLoading={isPairing}
             onPress={pairReader}
