@@ -55,7 +55,7 @@ test('records part of the patient’s share, typed with a decimal comma', async 
   const { app } = await openSentClaim(backend, WITHOUT_INSURER);
   await showClaimDetail(app, 'Sent');
 
-  await tapButton('Record a payment');
+  await tapButton('Record the patient’s payment');
   await fillField('Amount', '1,15');
   await tapControl('radio', 'Cheque');
   await tapButton('Save');
