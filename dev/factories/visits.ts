@@ -1,31 +1,18 @@
 import type { Reminder, Treatment, Visit } from '../../src/api/schema';
 import { createId } from '../../src/domain/identifiers/recordIds';
+import { createPlannedVisit } from '../../src/domain/scheduling/createPlannedVisit';
 
 export function buildVisit(
   patientId: string,
   overrides: Partial<Visit> = {},
 ): Visit {
-  return {
+  return createPlannedVisit({
     id: createId(),
     patientId,
-    slotAt: null,
     plannedAt: '2027-01-08T09:00',
-    status: 'planned',
     plannedActs: [{ actCode: 'sc_injection', prescriptionId: null }],
-    performedActs: [],
-    givenTreatments: [],
-    performedAt: null,
-    careLocation: 'home',
-    travel: null,
-    isUrgent: false,
-    isPinned: false,
-    tourMove: null,
-    note: null,
-    skipReason: null,
-    validatedAt: null,
-    invoiceId: null,
     ...overrides,
-  };
+  });
 }
 
 export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {

@@ -47,7 +47,7 @@ export interface GatewayState {
 
 const MINUTE_MS = 60_000;
 
-export const DEFAULT_SETTINGS: GatewaySettings = {
+const DEFAULT_SETTINGS: GatewaySettings = {
   availability: 'up',
   holdsEvents: false,
   replyRejection: null,

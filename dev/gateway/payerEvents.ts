@@ -3,7 +3,7 @@ import { createId } from '../../src/domain/identifiers/recordIds';
 import type { GatewayEvent, Insurer, RemittanceItem } from './contract';
 import type { GatewayState, ReceivedClaim, Rejection } from './gatewayState';
 
-export function emitEvent(
+function emitEvent(
   state: GatewayState,
   fields: Omit<GatewayEvent, 'id' | 'occurredAt'>,
 ): void {

@@ -58,7 +58,7 @@ export async function billVisit(app: HeadlessApp, visitId: string) {
   return invoiceId;
 }
 
-export const readSyncBody = request =>
+const readSyncBody = request =>
   request.url === '/sync' ? JSON.parse(request.data) : null;
 
 /** Passes the next request that carries mutations to interceptor. */

@@ -12,8 +12,6 @@ import { DateField } from './DateField';
 import type { DateFieldProps } from './DateField';
 import { TextField } from './TextField';
 import type { TextFieldProps } from './TextField';
-import { TimeField } from './TimeField';
-import type { TimeFieldProps } from './TimeField';
 import { ToggleField } from './ToggleField';
 import type { ToggleFieldProps } from './ToggleField';
 
@@ -60,22 +58,6 @@ export function FormDateField<Values extends FieldValues, Output>({
       value={field.value}
       onChange={field.onChange}
       onClear={props.isOptional ? () => field.onChange(null) : undefined}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<TimeFieldProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TimeField
-      {...props}
-      value={field.value}
-      onChange={field.onChange}
       error={fieldState.error?.message}
     />
   );

@@ -12,7 +12,7 @@ import { PickerField } from './PickerField';
 // The picker needs a full date. Every time exists on this one, which has no daylight saving change.
 const REFERENCE_DATE = '2024-01-15';
 
-export interface TimeFieldProps extends FieldProps {
+interface TimeFieldProps extends FieldProps {
   value: LocalTime;
   onChange: (value: LocalTime) => void;
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { searchPatients } from '../../database/repositories/patients';
-import type { LocalDate }  from '../../domain/dates';
+import type { LocalDate } from '../../domain/dates';
 import { useQuery } from '../../hooks/useQuery';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootNavigation } from '../../navigation/types';
@@ -15,7 +15,10 @@ export function EmptyRound({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['round', 'visit']);
   const navigation = useNavigation<RootNavigation>();
   const patients = useQuery(searchPatients, { query: '' }, 1).data;
-  const isDownloaded = useStore(useRuntime().sync.store, state => state.isWorkingSetComplete);
+  const isDownloaded = useStore(
+    useRuntime().sync.store,
+    state => state.isWorkingSetComplete,
+  );
   if (patients === undefined || !isDownloaded) {
     return <ListSkeleton />;
   }

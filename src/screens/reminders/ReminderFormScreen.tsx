@@ -16,9 +16,7 @@ export function ReminderFormScreen({
     route.params?.reminderId,
   );
   if (query.data === undefined) {
-    return (
-      <FallbackScreen title={t('form.text')} query={query} />
-    );
+    return <FallbackScreen title={t('form.text')} query={query} />;
   }
   return <ReminderForm reminder={query.data} />;
 }
