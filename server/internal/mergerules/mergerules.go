@@ -6,8 +6,6 @@ import (
 	"chevet.fr/server/internal/records"
 )
 
-const timestampLayout = "2006-01-02T15:04:05.000Z"
-
 // Register adds the rules to store.
 func Register(store *records.Store) {
 	patients := patientRules{childEntities: store.ListEntitiesWithField("patientId")}

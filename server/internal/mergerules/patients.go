@@ -48,7 +48,7 @@ func (rules patientRules) deletePatient(tx *records.Transaction, change *records
 	}
 	handleChild := tx.Delete
 	if isBilled {
-		change.Proposed = change.Stored.With(records.Fields{"deletedAt": time.Now().UTC().Format(timestampLayout)})
+		change.Proposed = change.Stored.With(records.Fields{"deletedAt": records.FormatTimestamp(time.Now())})
 		// The deleting phone has erased its copies.
 		handleChild = tx.Touch
 		if err := deleteUpcomingCare(tx, change.RecordID); err != nil {

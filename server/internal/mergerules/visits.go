@@ -82,7 +82,7 @@ func markConcurrentValidations(change *records.Change) {
 	storedText, phoneText := change.Stored.String("validatedAt"), change.PhoneRecord.String("validatedAt")
 	latest, err := time.Parse(time.RFC3339, max(storedText, phoneText))
 	if err == nil && isValidated(change.Stored) && storedText != phoneText {
-		change.Proposed["validatedAt"] = latest.Add(time.Millisecond).Format(timestampLayout)
+		change.Proposed["validatedAt"] = records.FormatTimestamp(latest.Add(time.Millisecond))
 	}
 }
 

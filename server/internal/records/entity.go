@@ -100,9 +100,24 @@ func (entity *entity) readPhoneFields(sent Fields) (Fields, error) {
 		if !isStorableTime(schema.Format, sent.String(name)) {
 			return nil, Refuse("invalid_field", name, fmt.Sprintf("%s.%s: expected a time in UTC", entity.name, name))
 		}
-		fields[name] = sent[name]
+		fields[name] = normalizeValue(schema.Format, sent[name])
 	}
 	return fields, nil
+}
+
+// normalizeValue returns a valid value as PostgreSQL renders it, so the phone that pushed it gets the same text as the others.
+func normalizeValue(format string, value any) any {
+	text, isText := value.(string)
+	switch {
+	case isText && format == "uuid":
+		return strings.ToLower(text)
+	case isText && format == "date-time":
+		// Validation has already parsed text.
+		timestamp, _ := time.Parse(time.RFC3339, text)
+		return FormatTimestamp(timestamp)
+	default:
+		return value
+	}
 }
 
 // isStorableTime is false for the times that RFC 3339 allows and that would abort a PostgreSQL transaction.

@@ -37,6 +37,21 @@ func buildCreations(t *testing.T, count int, name api.EntityName, overrides reco
 	return mutations
 }
 
+func TestPushedValueReturnsInItsStoredForm(t *testing.T) {
+	_, phone := startPhone(t)
+	patient := createPatient(t, phone)
+	for field, testCase := range map[string]struct{ sent, expected string }{
+		"createdAt":   {"2027-01-08T10:00:00.18Z", "2027-01-08T10:00:00.180Z"},
+		"householdId": {"0B9F5A52-6C0E-4A56-9D55-3F1D1C9A7E10", "0b9f5a52-6c0e-4a56-9d55-3f1d1c9a7e10"},
+	} {
+		t.Run(field, func(t *testing.T) {
+			phone.Synchronize(t, patient.Update(records.Fields{field: testCase.sent}))
+
+			assert.Equal(t, testCase.expected, phone.Find(patient)[field])
+		})
+	}
+}
+
 func TestRepeatedMutationGetsItsFirstRefusal(t *testing.T) {
 	_, phone := startPhone(t)
 	patient := testphone.BuildRecord(t, api.EntityNamePatient, nil)

@@ -6,6 +6,7 @@ import (
 	"maps"
 	"reflect"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 )
@@ -63,6 +64,11 @@ func (fields Fields) Pick(names ...string) Fields {
 // Equal reports whether both hold the same values.
 func (fields Fields) Equal(other Fields) bool {
 	return reflect.DeepEqual(fields, other)
+}
+
+// FormatTimestamp returns the text of a date-time field: UTC, with three decimals.
+func FormatTimestamp(timestamp time.Time) string {
+	return timestamp.UTC().Format("2006-01-02T15:04:05.000Z")
 }
 
 // Decode converts fields to a generated API type.
